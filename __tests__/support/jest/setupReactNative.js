@@ -1,0 +1,26 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const {configure} = require('@testing-library/react-native');
+const reanimated = require('react-native-reanimated');
+
+reanimated.setUpTests();
+// @gorhom/bottom-sheet triggers one "Dependencies should only be used on the web" warning per hook.
+reanimated.configureReanimatedLogger({
+  level: reanimated.ReanimatedLogLevel.error,
+});
+
+// NativeWind skips component registration when NODE_ENV is "test".
+require('react-native-css-interop/dist/runtime/components');
+require('react-native-css-interop').StyleSheet.registerCompiled(
+  require('../../../.cache/nativewind.json'),
+);
+
+configure({asyncUtilTimeout: 30_000});
+
+// Emulator responses update the app at any time, so React cannot expect each update inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

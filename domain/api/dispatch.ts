@@ -1,0 +1,3 @@
+import type {CallableDefinitions} from './definition';
+
+export const dispatchCallables = {} as const satisfies CallableDefinitions;

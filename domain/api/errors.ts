@@ -1,0 +1,36 @@
+import type {CallableName, Callables} from './callables';
+
+export const COMMON_ERROR_CODES = [
+  'unauthenticated',
+  'permissionDenied',
+  'memberInactive',
+  'invalidRequest',
+  'notFound',
+  // The client cannot tell an unreachable server from a server exception; both are worth a retry.
+  'unavailable',
+] as const;
+
+export type ErrorCode =
+  | (typeof COMMON_ERROR_CODES)[number]
+  | Callables[CallableName]['errorCodes'][number];
+
+/** Values that the translated message interpolates, such as a limit. */
+export type ErrorParams = Record<string, string | number>;
+
+export interface ApiErrorDetails {
+  errorCode: ErrorCode;
+  params: ErrorParams;
+}
+
+/** Thrown by a handler, and rethrown by the client with the same `errorCode` and `params`. */
+export class ApiError extends Error implements ApiErrorDetails {
+  readonly errorCode: ErrorCode;
+  readonly params: ErrorParams;
+
+  constructor(errorCode: ErrorCode, message: string, params: ErrorParams = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.errorCode = errorCode;
+    this.params = params;
+  }
+}

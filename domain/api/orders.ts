@@ -1,0 +1,3 @@
+import type {CallableDefinitions} from './definition';
+
+export const orderCallables = {} as const satisfies CallableDefinitions;

@@ -1,0 +1,27 @@
+import {object, string} from 'yup';
+import {FUEL_TYPES} from '../model/vehicle';
+import {normalizePlate} from '../vehicles/plate';
+import {declareResponse, type CallableDefinitions} from './definition';
+import {createTextField, odometerField} from './fields';
+
+const MAX_PLATE_LENGTH = 20;
+const MAX_MODEL_LENGTH = 50;
+
+export const vehicleFieldsSchema = object({
+  plate: createTextField(MAX_PLATE_LENGTH).transform(value =>
+    typeof value === 'string' ? normalizePlate(value) : value,
+  ),
+  model: createTextField(MAX_MODEL_LENGTH),
+  fuelType: string().required().oneOf(FUEL_TYPES),
+  initialOdometerKm: odometerField,
+});
+
+export const vehicleCallables = {
+  createVehicle: {
+    service: 'api',
+    access: 'admin',
+    requestSchema: vehicleFieldsSchema,
+    response: declareResponse<{vehicleId: string}>(),
+    errorCodes: ['plateTaken'],
+  },
+} as const satisfies CallableDefinitions;

@@ -1,0 +1,22 @@
+import type {Position} from '../geo/position';
+import type {EpochMs} from '../time/units';
+
+/** The document `live/{driverId}`. */
+export interface EncryptedLivePosition {
+  id: string;
+  companyId: string;
+  /** Base64 ciphertext of the position. */
+  coordCipher: string;
+  routeId: string | null;
+  currentSeq: number | null;
+  /** The server's time of the write. */
+  updatedAt: EpochMs;
+  expiresAt: EpochMs;
+}
+
+export interface LivePosition extends Position {
+  driverId: string;
+  routeId: string | null;
+  currentSeq: number | null;
+  updatedAt: EpochMs;
+}

@@ -1,0 +1,21 @@
+export const FUEL_TYPES = [
+  'gasoline',
+  'diesel',
+  'lpg',
+  'ev',
+  'hybrid',
+] as const;
+export type FuelType = (typeof FUEL_TYPES)[number];
+
+export interface Vehicle {
+  id: string;
+  companyId: string;
+  /** Normalised, and unique within the company. */
+  plate: string;
+  model: string;
+  fuelType: FuelType;
+  initialOdometerKm: number;
+  /** The end reading of the vehicle's last trip, or `initialOdometerKm` without trips. */
+  odometerKm: number;
+  deleted: boolean;
+}

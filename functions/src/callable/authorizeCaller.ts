@@ -1,0 +1,53 @@
+import {operationSchema, type CallableDefinition} from '@domain/api/definition';
+import {ApiError} from '@domain/api/errors';
+import {hasRole, type Member} from '@domain/model/member';
+import {getCollection, readDocument} from '../database/database';
+import {parseRequest} from './parseRequest';
+
+export interface Caller {
+  uid?: string;
+  member?: Member;
+}
+
+/** Reads `members/{uid}` rather than the token's claims, which stay valid for an hour after a change. */
+export async function authorizeCaller(
+  {access, isOperation}: CallableDefinition,
+  uid: string | undefined,
+  request: unknown,
+): Promise<Caller> {
+  if (access === 'public') {
+    return {};
+  }
+  if (!uid) {
+    throw new ApiError('unauthenticated', 'the request has no valid ID token');
+  }
+  if (access === 'signedIn') {
+    return {uid};
+  }
+
+  const member = await readDocument(getCollection('members').doc(uid));
+  if (!member || !hasRole(member, access)) {
+    throw new ApiError(
+      'permissionDenied',
+      `role (${member?.role ?? 'none'}) must be at least ${access}`,
+    );
+  }
+
+  const operation = isOperation ? parseRequest(operationSchema, request) : null;
+  if (operation && operation.ownerUid !== uid) {
+    throw new ApiError(
+      'permissionDenied',
+      `ownerUid (${operation.ownerUid}) must be the caller's uid (${uid})`,
+    );
+  }
+
+  const wasQueuedWhileActive =
+    operation !== null &&
+    member.deactivatedAt !== null &&
+    operation.queuedAt < member.deactivatedAt;
+  if (!member.active && !wasQueuedWhileActive) {
+    throw new ApiError('memberInactive', `members/${uid} is deactivated`);
+  }
+  // A deactivated manager's queue may finish their own trips, but not change anyone else's.
+  return {uid, member: member.active ? member : {...member, role: 'driver'}};
+}

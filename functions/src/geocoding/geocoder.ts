@@ -1,0 +1,11 @@
+import type {Position} from '@domain/geo/position';
+
+export type GeocodeResult =
+  | {status: 'exact' | 'approximate'; position: Position}
+  | {status: 'notFound' | 'unavailable'};
+
+export interface Geocoder {
+  geocodeAddress(address: string): Promise<GeocodeResult>;
+  /** Returns `null` if there is no name for `position` or the service is unavailable. */
+  findNeighborhoodName(position: Position): Promise<string | null>;
+}

@@ -1,0 +1,84 @@
+const aliases = require('./aliases');
+
+const ESM_PACKAGES = [
+  '@noble',
+  '@scure',
+  'fast-check',
+  'is-network-error',
+  'jose',
+  'nanoid',
+  'p-limit',
+  'p-retry',
+  'pure-rand',
+  'uuid',
+  'yocto-queue',
+];
+const REACT_NATIVE_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gluestack-ui',
+  '@gorhom',
+  '@notifee',
+  '@dr\\.pogodin',
+  'nativewind',
+  'lucide-react-native',
+];
+const NATIVE_ADAPTER_DIRECTORY = '<rootDir>/src/shared/platform/native/';
+
+function ignorePackagesExcept(packagePatterns) {
+  return [
+    `node_modules/(?!(.*/node_modules/)?(${packagePatterns.join('|')})/)`,
+  ];
+}
+
+const commonOptions = {
+  roots: ['__tests__', 'dev', 'domain', 'functions', 'map', 'scripts', 'src'],
+  cacheDirectory: '<rootDir>/.cache/jest',
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(aliases).map(([alias, directory]) => [
+      `^${alias}/(.*)$`,
+      `${directory}/$1`,
+    ]),
+  ),
+};
+
+/** `.test.ts` files run in plain Node; `.test.tsx` files and the native adapters run as React Native. */
+module.exports = {
+  testTimeout: 120_000,
+  watchman: false,
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [NATIVE_ADAPTER_DIRECTORY],
+      setupFilesAfterEnv: ['./__tests__/support/cleanup.ts'],
+      transform: {'\\.(ts|m?js)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+      transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
+    },
+    {
+      ...commonOptions,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.tsx', `${NATIVE_ADAPTER_DIRECTORY}**/*.test.ts`],
+      resolver: './__tests__/support/jest/resolver.js',
+      globalSetup: './__tests__/support/jest/compileStyles.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: [
+        './__tests__/support/jest/setupReactNative.js',
+        './__tests__/support/cleanup.ts',
+      ],
+      moduleNameMapper: {
+        ...commonOptions.moduleNameMapper,
+        // Jest ignores the "react-native" main field; this selects the source that Metro bundles.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
+      transform: {'\\.(jsx|mjs)$': 'babel-jest'},
+      transformIgnorePatterns: ignorePackagesExcept([
+        ...ESM_PACKAGES,
+        ...REACT_NATIVE_PACKAGES,
+      ]),
+    },
+  ],
+};
