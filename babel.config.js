@@ -5,7 +5,7 @@ const REACT_NATIVE_SOURCE = /node_modules[\\/]react-native[\\/]/;
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', {alias}],
+    ['module-resolver', {alias, cwd: __dirname}],
     '@babel/plugin-transform-export-namespace-from',
   ],
   overrides: [

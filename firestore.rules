@@ -34,6 +34,26 @@ service cloud.firestore {
       return isMemberOf(resource.data.companyId) && isSelf(resource.data.driverId);
     }
 
+    function isValidProfileChange(member, previousMember) {
+      return member.diff(previousMember).affectedKeys().hasOnly(['name', 'language', 'sharingPaused'])
+        && member.name is string && member.name.trim().size() > 0 && member.name.size() <= 50
+        && member.language in ['ko', 'en']
+        && member.sharingPaused is bool;
+    }
+
+    function isSharingAllowed(member) {
+      return member.locationConsent != null && member.locationConsent.isGranted && !member.sharingPaused;
+    }
+
+    function isValidLivePosition(position) {
+      return position.keys().hasOnly(['companyId', 'coordCipher', 'routeId', 'currentSeq', 'updatedAt', 'expiresAt'])
+        && position.coordCipher is string && position.coordCipher.size() <= 512
+        && (position.routeId == null || (position.routeId is string && position.routeId.size() <= 160))
+        && (position.currentSeq == null || position.currentSeq is int)
+        && position.updatedAt == request.time
+        && position.expiresAt is timestamp && position.expiresAt < request.time + duration.value(2, 'd');
+    }
+
     match /companies/{companyId} {
       allow get: if isMemberOf(companyId);
     }
@@ -42,6 +62,9 @@ service cloud.firestore {
       // A user without a company, or a deactivated one, learns that from their own document.
       allow get: if isSelf(uid);
       allow read: if isManagerOf(resource.data.companyId);
+      allow update: if isSelf(uid)
+        && isMemberOf(resource.data.companyId)
+        && isValidProfileChange(request.resource.data, resource.data);
     }
 
     match /invites/{inviteId} {
@@ -53,6 +76,10 @@ service cloud.firestore {
     }
 
     match /orders/{orderId} {
+      allow read: if isManagerOf(resource.data.companyId);
+    }
+
+    match /dispatchDays/{dayId} {
       allow read: if isManagerOf(resource.data.companyId);
     }
 
@@ -84,6 +111,11 @@ service cloud.firestore {
 
     match /live/{driverId} {
       allow read: if isManagerOf(resource.data.companyId);
+      allow create, update: if isSelf(driverId)
+        && isMemberOf(request.resource.data.companyId)
+        && isSharingAllowed(getMember())
+        && isValidLivePosition(request.resource.data);
+      allow delete: if isSelf(driverId);
     }
   }
 }

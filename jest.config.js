@@ -38,7 +38,7 @@ const commonOptions = {
   moduleNameMapper: Object.fromEntries(
     Object.entries(aliases).map(([alias, directory]) => [
       `^${alias}/(.*)$`,
-      `${directory}/$1`,
+      `<rootDir>/${directory}/$1`,
     ]),
   ),
 };
@@ -47,6 +47,8 @@ const commonOptions = {
 module.exports = {
   testTimeout: 120_000,
   watchman: false,
+  // The process does not end by itself after a test has cut the Firebase SDK's connections.
+  forceExit: true,
   projects: [
     {
       ...commonOptions,

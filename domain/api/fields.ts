@@ -23,14 +23,12 @@ export const instantField = number()
   .min(0)
   .max(MAX_INSTANT);
 
-export const dateField = string()
-  .required()
-  .test({
-    name: 'date',
-    message: '${path} (${value}) must be a valid YYYY-MM-DD date',
-    skipAbsent: true,
-    test: isValidDate,
-  });
+export const dateField = string().required().test({
+  name: 'date',
+  message: '${path} (${value}) must be a valid YYYY-MM-DD date',
+  skipAbsent: true,
+  test: isValidDate,
+});
 
 export const monthField = string()
   .required()

@@ -1,5 +1,7 @@
 import type {AppliedOperation} from './appliedOperation';
+import type {CellLabel} from './cellLabel';
 import type {Company} from './company';
+import type {DispatchDay} from './dispatchDay';
 import type {Invite} from './invite';
 import type {EncryptedLivePosition} from './livePosition';
 import type {LocationAccessLog} from './locationAccessLog';
@@ -9,6 +11,7 @@ import type {Order} from './order';
 import type {PurposeRule} from './purposeRule';
 import type {Route, RouteStop} from './route';
 import type {RouteFeedback} from './routeFeedback';
+import type {SavedAddress} from './savedAddress';
 import type {TrackChunk} from './track';
 import type {Trip} from './trip';
 import type {TripRevision} from './tripRevision';
@@ -17,7 +20,9 @@ import type {Vehicle} from './vehicle';
 /** The document type of each top-level Firestore collection. */
 export interface DocumentsByCollection {
   appliedOperations: AppliedOperation;
+  cellLabels: CellLabel;
   companies: Company;
+  dispatchDays: DispatchDay;
   invites: Invite;
   live: EncryptedLivePosition;
   locationAccessLogs: LocationAccessLog;
@@ -28,6 +33,7 @@ export interface DocumentsByCollection {
   routeFeedback: RouteFeedback;
   routes: Route;
   routeStops: RouteStop;
+  savedAddresses: SavedAddress;
   trackChunks: TrackChunk;
   tripRevisions: TripRevision;
   trips: Trip;

@@ -10,7 +10,7 @@ const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
 export async function bundleFunctions(
   entryPoint: string,
   outputDirectory: string,
-): Promise<BuildContext> {
+): Promise<BuildContext<{metafile: true}>> {
   const manifest = {
     name: 'gilog-functions',
     private: true,
@@ -29,6 +29,7 @@ export async function bundleFunctions(
     entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, manifest.main),
     bundle: true,
+    metafile: true,
     platform: 'node',
     target: 'node24',
     external: [...EXTERNAL_PACKAGES],

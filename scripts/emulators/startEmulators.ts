@@ -25,6 +25,7 @@ export async function startEmulators(
     Object.values(ports).filter(port => port !== ports.web),
   );
 
+  console.log('Starting the Firebase emulators...');
   const paths = await writeEmulatorFiles(ports);
   registerShutdownTask(() => rm(paths.firebaseConfigFile, {force: true}));
 

@@ -6,6 +6,13 @@ jest.mock(
 const {configure} = require('@testing-library/react-native');
 const reanimated = require('react-native-reanimated');
 
+// NativeWind reads a deprecated export, and the bottom sheet finds no native view under Jest.
+const LIBRARY_WARNINGS =
+  /^(ImageBackground is deprecated|Couldn't find the scrollable node handle)/;
+const printWarning = console.warn;
+console.warn = (...args) =>
+  LIBRARY_WARNINGS.test(args[0]) || printWarning(...args);
+
 reanimated.setUpTests();
 // @gorhom/bottom-sheet triggers one "Dependencies should only be used on the web" warning per hook.
 reanimated.configureReanimatedLogger({
@@ -18,7 +25,7 @@ require('react-native-css-interop').StyleSheet.registerCompiled(
   require('../../../.cache/nativewind.json'),
 );
 
-configure({asyncUtilTimeout: 30_000});
+configure({asyncUtilTimeout: 20_000});
 
 // Emulator responses update the app at any time, so React cannot expect each update inside act().
 beforeEach(() => {

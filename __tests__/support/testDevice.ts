@@ -1,0 +1,64 @@
+import {createAppRuntime} from '@/app/createAppRuntime';
+import {createEmulatorClient} from '@dev/emulators/createEmulatorClient';
+import {createFakePhoneAdapters} from '@dev/fakes/fakePhoneAdapters';
+import {createFakePlatformAdapters} from '@dev/fakes/fakePlatformAdapters';
+import {startNetworkProxy} from '@dev/fakes/networkProxy';
+import {TEST_PASSWORD} from '@dev/fixtures/testLogins';
+import {once} from 'es-toolkit';
+import {deleteApp} from 'firebase/app';
+import {
+  getReactNativePersistence,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
+import {setLogLevel} from 'firebase/firestore';
+import {registerCleanup} from './cleanup';
+import {TEST_PORTS} from './emulators';
+
+export const TEST_WEB_URL = 'https://gilog.example.com';
+
+// Firestore logs each failed connection, which the offline tests cause on purpose.
+setLogLevel('silent');
+
+/** Returns a phone with fake adapters, or a browser if `isPhone` is false. Its storage outlives an app process. */
+export async function createTestDevice({isPhone = true, language = 'en'} = {}) {
+  const platform = createFakePlatformAdapters(language);
+  const network = await startNetworkProxy(TEST_PORTS);
+  registerCleanup(network.close);
+
+  return {
+    platform,
+    phone: isPhone ? createFakePhoneAdapters() : null,
+    /** `network.setIsBlocked(true)` alone is Wi-Fi without internet access. */
+    network,
+    setAirplaneMode(isEnabled) {
+      network.setIsBlocked(isEnabled);
+      platform.connectivity.setIsConnected(!isEnabled);
+    },
+  };
+}
+
+/** Starts an app process without screens on `device`, and signs in if `user` is given. `kill` is process death. */
+export async function startRuntime(device, user) {
+  const {platform, phone, network} = device;
+  const firebase = createEmulatorClient(
+    network.ports,
+    getReactNativePersistence(platform.storage),
+    platform.device.getDeviceId(),
+  );
+  const runtime = createAppRuntime({
+    firebase,
+    webUrl: TEST_WEB_URL,
+    platform,
+    phone,
+  });
+  const kill = once(async () => {
+    runtime.dispose();
+    await deleteApp(firebase.app);
+  });
+  registerCleanup(kill);
+
+  if (user) {
+    await signInWithEmailAndPassword(firebase.auth, user.email, TEST_PASSWORD);
+  }
+  return {...runtime, kill};
+}

@@ -1,0 +1,65 @@
+import {once} from 'node:events';
+import {
+  connect,
+  createServer,
+  type AddressInfo,
+  type Server,
+  type Socket,
+} from 'node:net';
+import {pipeline} from 'node:stream';
+import type {ClientPorts} from '../emulators/createEmulatorClient';
+import {LOOPBACK_HOST} from '../emulators/ports';
+
+/** The network between one simulated device and the emulators. Blocking it resets every connection. */
+export interface NetworkProxy {
+  ports: ClientPorts;
+  setIsBlocked(isBlocked: boolean): void;
+  close(): void;
+}
+
+export async function startNetworkProxy(
+  emulatorPorts: ClientPorts,
+): Promise<NetworkProxy> {
+  const servers: Server[] = [];
+  const sockets = new Set<Socket>();
+  let isBlocked = false;
+
+  async function forwardPort(port: number): Promise<number> {
+    const server = createServer({noDelay: true}, socket => {
+      if (isBlocked) {
+        socket.destroy();
+        return;
+      }
+      sockets.add(socket);
+      pipeline(
+        socket,
+        connect({port, host: LOOPBACK_HOST, noDelay: true}),
+        socket,
+        () => sockets.delete(socket),
+      );
+    });
+    servers.push(server);
+    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    return (server.address() as AddressInfo).port;
+  }
+
+  function setIsBlocked(value: boolean): void {
+    isBlocked = value;
+    if (isBlocked) {
+      sockets.forEach(socket => socket.destroy());
+    }
+  }
+
+  return {
+    ports: {
+      auth: await forwardPort(emulatorPorts.auth),
+      firestore: await forwardPort(emulatorPorts.firestore),
+      functions: await forwardPort(emulatorPorts.functions),
+    },
+    setIsBlocked,
+    close() {
+      setIsBlocked(true);
+      servers.forEach(server => server.close());
+    },
+  };
+}

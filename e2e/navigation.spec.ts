@@ -1,0 +1,30 @@
+import {createTestCompany} from '@tests/support/testCompany';
+import {expect, test} from './support/fixtures';
+
+let page;
+
+test.beforeEach(async ({openApp}) => {
+  const {admin} = await createTestCompany();
+  page = await openApp({user: admin, path: '/vehicles/new'});
+});
+
+test('a URL opens its screen after sign-in', async () => {
+  await expect(page.getByRole('heading', {name: 'Add vehicle'})).toBeVisible();
+});
+
+test('a reload keeps the screen', async () => {
+  await expect(page).toHaveURL('/vehicles/new');
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', {name: 'Add vehicle'})).toBeVisible();
+});
+
+test('Escape closes a dialog', async () => {
+  await page.getByRole('button', {name: /Fuel type/}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

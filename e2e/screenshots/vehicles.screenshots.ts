@@ -1,0 +1,25 @@
+import {expect, test} from '../support/fixtures';
+import {
+  captureState,
+  captureVariants,
+  seedTestCompany,
+} from '../support/screenshots';
+
+test('vehicles', async ({openApp}) => {
+  const {admin} = await seedTestCompany();
+  const page = await openApp({user: admin, path: '/vehicles'});
+  await expect(page.getByText('12가3456')).toBeVisible();
+  await captureVariants(page, 'vehicles', admin);
+
+  await page.getByRole('button', {name: '메뉴 열기'}).click();
+  await captureState(page, 'drawer');
+  await page.getByRole('link', {name: '차량'}).click();
+
+  await page.getByRole('button', {name: '차량 등록'}).click();
+  await page.getByLabel('시작 계기판 거리').fill('10,5');
+  await page.getByRole('button', {name: '저장'}).click();
+  await captureState(page, 'vehicle-form-error');
+
+  await page.getByRole('button', {name: /연료/}).click();
+  await captureVariants(page, 'vehicle-form-sheet', admin);
+});

@@ -1,0 +1,62 @@
+import {mkdir, readFile, rm} from 'node:fs/promises';
+import {build} from 'vite';
+import {runCommand} from '../process/runCommand';
+import {bundleFunctions} from './bundleFunctions';
+
+// Each function writes one production bundle under dist/ and returns the paths of its sources.
+
+const HERMES_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
+  linux: 'linux64-bin',
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+};
+
+export async function buildWeb(): Promise<string[]> {
+  const sourcePaths: string[] = [];
+  await build({
+    logLevel: 'error',
+    plugins: [
+      {
+        name: 'collect-sources',
+        buildEnd() {
+          sourcePaths.push(...this.getModuleIds());
+        },
+      },
+    ],
+  });
+  return sourcePaths;
+}
+
+export async function buildFunctions(): Promise<string[]> {
+  const outputDirectory = 'dist/functions';
+  await rm(outputDirectory, {recursive: true, force: true});
+  const buildContext = await bundleFunctions(
+    'functions/src/index.ts',
+    outputDirectory,
+  );
+  const {metafile} = await buildContext.rebuild();
+  await buildContext.dispose();
+  return Object.keys(metafile.inputs);
+}
+
+/** Also compiles the bundle with Hermes, which rejects syntax that a phone cannot run. */
+export async function buildPhoneBundle(
+  platform: 'android' | 'ios',
+): Promise<string[]> {
+  const bundlePath = `dist/${platform}/index.js`;
+  const sourceMapPath = `${bundlePath}.map`;
+  await mkdir(`dist/${platform}`, {recursive: true});
+  await runCommand('react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
+  await runCommand(
+    `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`,
+    ['-w', '-emit-binary', '-out', `dist/${platform}/index.hbc`, bundlePath],
+  );
+  return JSON.parse(await readFile(sourceMapPath, 'utf8')).sources;
+}

@@ -1,0 +1,18 @@
+import {readTestPorts} from '@dev/emulators/readPorts';
+import {startEmulators} from './emulators/startEmulators';
+import {findChromiumPath} from './process/prerequisites';
+import {runCommand} from './process/runCommand';
+import {runScript} from './process/runScript';
+import {serveWebBuild} from './web/webServers';
+
+runScript(async () => {
+  // Fails now, not after the Jest run, if Chromium is missing.
+  findChromiumPath();
+
+  const ports = readTestPorts();
+  await startEmulators(ports);
+  await runCommand('jest', []);
+
+  await serveWebBuild(ports);
+  await runCommand('playwright', ['test', '--project=e2e']);
+});

@@ -1,0 +1,39 @@
+import {
+  PlatformComponentsContext,
+  type PlatformComponents,
+} from '@/shared/platform/components';
+import {ServicesContext} from '@/shared/services/ServicesContext';
+import {ThemeProvider} from '@/shared/theme/ThemeProvider';
+import {ToastHost} from '@/shared/toast/ToastHost';
+import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import type {AppRuntime} from './createAppRuntime';
+import {NavigationProvider} from './navigation/NavigationProvider';
+import {RootNavigator} from './navigation/RootNavigator';
+
+interface AppProps {
+  runtime: AppRuntime;
+  components: PlatformComponents;
+}
+
+export function App({runtime, components}: AppProps): React.JSX.Element {
+  return (
+    <ServicesContext value={runtime.services}>
+      <PlatformComponentsContext value={components}>
+        <I18nextProvider i18n={runtime.services.i18n}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <ThemeProvider>
+                <NavigationProvider>
+                  <RootNavigator />
+                </NavigationProvider>
+                <ToastHost />
+              </ThemeProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </PlatformComponentsContext>
+    </ServicesContext>
+  );
+}

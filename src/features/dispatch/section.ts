@@ -1,0 +1,10 @@
+import type {Section} from '@/shared/navigation/section';
+import Route from 'lucide-react-native/icons/route';
+
+export const dispatchSection: Section = {
+  id: 'dispatch',
+  group: 'deliveries',
+  icon: Route,
+  minimumRole: 'manager',
+  screens: [],
+};

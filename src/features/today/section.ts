@@ -1,0 +1,11 @@
+import type {Section} from '@/shared/navigation/section';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+
+export const todaySection: Section = {
+  id: 'today',
+  group: 'deliveries',
+  icon: MapPinned,
+  minimumRole: 'driver',
+  requiresPhone: true,
+  screens: [],
+};

@@ -1,0 +1,3 @@
+import type {ScreenDefinition} from '@/shared/navigation/section';
+
+export const tripExportScreens: readonly ScreenDefinition[] = [];

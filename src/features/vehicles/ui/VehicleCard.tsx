@@ -1,0 +1,24 @@
+import {formatKm} from '@/shared/i18n/formatters';
+import {Card} from '@/shared/ui/Card';
+import {IconBox} from '@/shared/ui/IconBox';
+import {Text} from '@/shared/ui/Text';
+import type {Vehicle} from '@domain/model/vehicle';
+import Car from 'lucide-react-native/icons/car';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+export function VehicleCard({vehicle}: {vehicle: Vehicle}): React.JSX.Element {
+  const {t} = useTranslation();
+  return (
+    <Card className="flex-row items-center gap-3">
+      <IconBox icon={Car} />
+      <View className="flex-1">
+        <Text className="font-bold">{vehicle.plate}</Text>
+        <Text numberOfLines={1} className="text-sm text-foregroundMuted">
+          {vehicle.model} · {t(`vehicles.fuelTypes.${vehicle.fuelType}`)}
+        </Text>
+      </View>
+      <Text className="font-bold">{formatKm(vehicle.odometerKm)}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import {BottomBar} from '@/shared/ui/BottomBar';
+import {Button} from '@/shared/ui/Button';
+import {Notice} from '@/shared/ui/Notice';
+import {Screen} from '@/shared/ui/Screen';
+import type {ScreenHeaderProps} from '@/shared/ui/ScreenHeader';
+import {ScrollContent} from '@/shared/ui/ScrollContent';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, type PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DiscardGuard} from './DiscardGuard';
+import type {FormSubmission} from './useFormSubmission';
+
+interface FormScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  submission: FormSubmission;
+  submitTitle?: string;
+  isSubmitDisabled?: boolean;
+  /** Runs once the form is saved and no longer guarded. It defaults to going back. */
+  onSaved?(): void;
+}
+
+/** A screen of fields whose submit button and error stay above the keyboard. */
+export function FormScreen({
+  submission,
+  submitTitle,
+  isSubmitDisabled,
+  onSaved,
+  children,
+  ...headerProps
+}: FormScreenProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const handleSaved = useEffectEvent(onSaved ?? navigation.goBack);
+
+  useEffect(() => {
+    if (submission.isSaved) {
+      handleSaved();
+    }
+  }, [submission.isSaved]);
+
+  return (
+    <Screen {...headerProps}>
+      <ScrollContent>{children}</ScrollContent>
+      <BottomBar>
+        {submission.errorMessage !== null && (
+          <Notice message={submission.errorMessage} />
+        )}
+        <Button
+          title={submitTitle ?? t('common.save')}
+          isLoading={submission.isSubmitting}
+          isDisabled={isSubmitDisabled}
+          onPress={submission.submit}
+        />
+      </BottomBar>
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
+    </Screen>
+  );
+}

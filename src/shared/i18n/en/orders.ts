@@ -1,0 +1,5 @@
+export const orders = {};
+
+export const ordersErrors = {};
+
+export const ordersValidation = {};

@@ -1,0 +1,5 @@
+export const tripLog = {};
+
+export const tripLogErrors = {};
+
+export const tripLogValidation = {};

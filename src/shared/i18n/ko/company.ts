@@ -1,0 +1,5 @@
+export const company = {};
+
+export const companyErrors = {};
+
+export const companyValidation = {};

@@ -1,0 +1,57 @@
+import type {en} from '../en';
+import {auth, authValidation} from './auth';
+import {common, commonErrors, commonValidation, navigation} from './common';
+import {company, companyErrors, companyValidation} from './company';
+import {dispatch, dispatchErrors} from './dispatch';
+import {liveMap} from './liveMap';
+import {map} from './map';
+import {members, membersErrors} from './members';
+import {orders, ordersErrors, ordersValidation} from './orders';
+import {outbox} from './outbox';
+import {privacy} from './privacy';
+import {reports, reportsErrors, reportsValidation} from './reports';
+import {settings} from './settings';
+import {today, todayErrors} from './today';
+import {tracking} from './tracking';
+import {tripLog, tripLogErrors, tripLogValidation} from './tripLog';
+import {vehicles, vehiclesErrors} from './vehicles';
+
+/** Korean keeps the `_one` keys too: Hermes lacks Intl.PluralRules, so i18next applies the English rule. */
+export const ko: typeof en = {
+  common,
+  navigation,
+  auth,
+  company,
+  dispatch,
+  liveMap,
+  map,
+  members,
+  orders,
+  outbox,
+  privacy,
+  reports,
+  settings,
+  today,
+  tracking,
+  tripLog,
+  vehicles,
+  errors: {
+    ...commonErrors,
+    ...companyErrors,
+    ...dispatchErrors,
+    ...membersErrors,
+    ...ordersErrors,
+    ...reportsErrors,
+    ...todayErrors,
+    ...tripLogErrors,
+    ...vehiclesErrors,
+  },
+  validation: {
+    ...commonValidation,
+    ...authValidation,
+    ...companyValidation,
+    ...ordersValidation,
+    ...reportsValidation,
+    ...tripLogValidation,
+  },
+};

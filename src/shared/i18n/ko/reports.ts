@@ -1,0 +1,5 @@
+export const reports = {};
+
+export const reportsErrors = {};
+
+export const reportsValidation = {};

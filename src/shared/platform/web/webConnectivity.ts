@@ -1,0 +1,14 @@
+import type {ConnectivityAdapter} from '../adapters';
+
+export const webConnectivity: ConnectivityAdapter = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = (): void => listener(navigator.onLine);
+    window.addEventListener('online', reportState, {signal: controller.signal});
+    window.addEventListener('offline', reportState, {
+      signal: controller.signal,
+    });
+    reportState();
+    return () => controller.abort();
+  },
+};

@@ -1,0 +1,43 @@
+import type {FirebaseClient} from '@/shared/api/firebaseClient';
+import type {KeyValueStorage} from '@/shared/platform/adapters';
+import type {
+  CollectionName,
+  DocumentsByCollection,
+} from '@domain/model/collections';
+import {createLiveQuery, type LiveQuery} from './liveQuery';
+import {createQueryCache} from './queryCache';
+import type {QueryDescriptor} from './queryDescriptor';
+
+export interface QueryRegistry {
+  /** Returns the same LiveQuery for equal descriptors of the signed-in user. */
+  getQuery<TName extends CollectionName>(
+    descriptor: QueryDescriptor<TName>,
+  ): LiveQuery<DocumentsByCollection[TName]>;
+  /** Forgets every query and deletes the persisted results. */
+  clear(): Promise<void>;
+}
+
+export function createQueryRegistry(
+  {auth, firestore}: FirebaseClient,
+  storage: KeyValueStorage,
+): QueryRegistry {
+  const cache = createQueryCache(storage);
+  const queriesByKey = new Map<string, LiveQuery<unknown>>();
+
+  return {
+    getQuery<TName extends CollectionName>(descriptor: QueryDescriptor<TName>) {
+      const key = `${auth.currentUser?.uid}/${JSON.stringify(descriptor)}`;
+      const liveQuery =
+        queriesByKey.get(key) ??
+        createLiveQuery(firestore, descriptor, cache, key);
+      queriesByKey.set(key, liveQuery);
+      // The key contains the collection name, so the stored query has this document type.
+      return liveQuery as LiveQuery<DocumentsByCollection[TName]>;
+    },
+
+    clear() {
+      queriesByKey.clear();
+      return cache.clear();
+    },
+  };
+}

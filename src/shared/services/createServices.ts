@@ -1,0 +1,71 @@
+import {createApiClient, type ApiClient} from '@/shared/api/apiClient';
+import type {FirebaseClient} from '@/shared/api/firebaseClient';
+import {
+  createSessionService,
+  type SessionService,
+} from '@/shared/auth/sessionService';
+import {
+  createConnectionService,
+  type ConnectionService,
+} from '@/shared/connection/connectionService';
+import {createI18n} from '@/shared/i18n/createI18n';
+import type {PlatformAdapters} from '@/shared/platform/adapters';
+import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
+import {
+  createPreferencesService,
+  type PreferencesService,
+} from '@/shared/preferences/preferencesService';
+import {
+  createQueryRegistry,
+  type QueryRegistry,
+} from '@/shared/query/queryRegistry';
+import {
+  createToastService,
+  type ToastService,
+} from '@/shared/toast/toastService';
+import type {i18n} from 'i18next';
+
+/** What an entry point passes in. */
+export interface AppEnvironment {
+  firebase: FirebaseClient;
+  /** The origin of the web build, which invite links point to. */
+  webUrl: string;
+  platform: PlatformAdapters;
+  phone: PhoneAdapters | null;
+}
+
+/** The app's state and clients. They run without React, and no module holds one as a singleton. */
+export interface Services extends AppEnvironment {
+  callApi: ApiClient;
+  queries: QueryRegistry;
+  session: SessionService;
+  connection: ConnectionService;
+  preferences: PreferencesService;
+  toasts: ToastService;
+  i18n: i18n;
+  dispose(): void;
+}
+
+export function createServices(environment: AppEnvironment): Services {
+  const {firebase, platform} = environment;
+  const callApi = createApiClient(firebase.functions);
+  const queries = createQueryRegistry(firebase, platform.storage);
+  const session = createSessionService(firebase.auth, queries);
+  const connection = createConnectionService(firebase, platform.connectivity);
+  const preferences = createPreferencesService(platform.storage);
+
+  return {
+    ...environment,
+    callApi,
+    queries,
+    session,
+    connection,
+    preferences,
+    toasts: createToastService(),
+    i18n: createI18n(preferences, session, platform.device),
+    dispose() {
+      connection.dispose();
+      session.dispose();
+    },
+  };
+}

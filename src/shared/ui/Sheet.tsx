@@ -1,0 +1,99 @@
+import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
+import type {Tone} from '@/shared/theme/tones';
+import {OverlayContainer} from '@gluestack-ui/core/overlay/aria';
+import {FocusScope} from '@gluestack-ui/utils/aria';
+import type {LucideIcon} from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import {useEffect, useEffectEvent, type PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Keyboard, Platform, View} from 'react-native';
+import {BottomSheetFrame} from './BottomSheetFrame';
+import {DialogFrame} from './DialogFrame';
+import {IconBox} from './IconBox';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+  icon?: LucideIcon;
+  tone?: Tone;
+  message?: string;
+}
+
+/** Android calls the newest handler first, so the back button closes the top sheet. */
+function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handlePress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+/**
+ * A bottom sheet, or a dialog on a wide screen. It is open while it is mounted.
+ *
+ * Its children render in a portal, one render after their parent. Keep the state of a text input
+ * in a child component (FormTextField does), or Hangul composition breaks.
+ */
+export function Sheet({
+  title,
+  onClose,
+  icon,
+  tone,
+  message,
+  children,
+}: SheetProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const Frame = useIsWideScreen() ? DialogFrame : BottomSheetFrame;
+  useAndroidBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <OverlayContainer accessibilityViewIsModal>
+      <FocusScope contain restoreFocus autoFocus>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          tabIndex={0}
+          onAccessibilityEscape={onClose}
+          onKeyUp={event => event.nativeEvent.key === 'Escape' && onClose()}
+          className="flex-1 overflow-hidden web:outline-none">
+          <Frame onClose={onClose}>
+            <View className="gap-4">
+              <View className="flex-row items-center gap-3">
+                {icon && <IconBox icon={icon} tone={tone} />}
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  className="flex-1 text-xl font-bold">
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  onPress={onClose}
+                  className="-mr-2"
+                />
+              </View>
+              {message !== undefined && (
+                <Text className="text-foregroundMuted">{message}</Text>
+              )}
+              {children}
+            </View>
+          </Frame>
+        </View>
+      </FocusScope>
+    </OverlayContainer>
+  );
+}

@@ -1,0 +1,5 @@
+export interface Option<TValue> {
+  value: TValue;
+  label: string;
+  description?: string;
+}
