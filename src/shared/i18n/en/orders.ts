@@ -1,4 +1,13 @@
-export const orders = {};
+export const orders = {
+  statuses: {
+    new: 'Locating',
+    needs_location: 'Needs location',
+    ready: 'Ready',
+    assigned: 'Assigned',
+    delivered: 'Delivered',
+    failed: 'Failed',
+  },
+};
 
 export const ordersErrors = {};
 
