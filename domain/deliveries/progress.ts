@@ -1,0 +1,23 @@
+import type {RouteStop, StopStatus} from '../model/route';
+
+export interface Progress {
+  deliveredCount: number;
+  failedCount: number;
+  pendingCount: number;
+  totalCount: number;
+}
+
+export function isPending(stop: Pick<RouteStop, 'status'>): boolean {
+  return stop.status === 'pending';
+}
+
+export function computeProgress(stops: readonly RouteStop[]): Progress {
+  const countStops = (status: StopStatus): number =>
+    stops.filter(stop => stop.status === status).length;
+  return {
+    deliveredCount: countStops('delivered'),
+    failedCount: countStops('failed'),
+    pendingCount: countStops('pending'),
+    totalCount: stops.length,
+  };
+}
