@@ -1,0 +1,70 @@
+import type {Position} from '../geo/position';
+
+/** A position in the gnomonic projection, in which a great-circle leg is a straight line. */
+export interface PlanePoint {
+  x: number;
+  y: number;
+}
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+/** An area on the unit sphere, about 40 mm², below which three points count as collinear. */
+const COLLINEARITY_TOLERANCE = 1e-18;
+
+/** Projects onto the plane that touches the earth at `center`. */
+export function projectToPlane(
+  position: Position,
+  center: Position,
+): PlanePoint {
+  const lat = position.lat * RADIANS_PER_DEGREE;
+  const centerLat = center.lat * RADIANS_PER_DEGREE;
+  const lngOffset = (position.lng - center.lng) * RADIANS_PER_DEGREE;
+  const equatorial = Math.cos(lat) * Math.cos(lngOffset);
+  const polar = Math.sin(lat);
+  const depth = Math.sin(centerLat) * polar + Math.cos(centerLat) * equatorial;
+  return {
+    x: (Math.cos(lat) * Math.sin(lngOffset)) / depth,
+    y: (Math.cos(centerLat) * polar - Math.sin(centerLat) * equatorial) / depth,
+  };
+}
+
+/** Returns 1 if `point` is left of the line, -1 if it is right of it and 0 if it is on it. */
+function getSide(from: PlanePoint, to: PlanePoint, point: PlanePoint): number {
+  const area =
+    (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x);
+  return Math.abs(area) <= COLLINEARITY_TOLERANCE ? 0 : Math.sign(area);
+}
+
+/** Legs that only touch, share an endpoint or overlap along one line do not cross. */
+export function areLegsCrossing(
+  firstFrom: PlanePoint,
+  firstTo: PlanePoint,
+  secondFrom: PlanePoint,
+  secondTo: PlanePoint,
+): boolean {
+  return (
+    separatesPoints(firstFrom, firstTo, secondFrom, secondTo) &&
+    separatesPoints(secondFrom, secondTo, firstFrom, firstTo)
+  );
+}
+
+function separatesPoints(
+  from: PlanePoint,
+  to: PlanePoint,
+  first: PlanePoint,
+  second: PlanePoint,
+): boolean {
+  return getSide(from, to, first) * getSide(from, to, second) < 0;
+}
+
+/** `path` is a route's start position followed by its stops. */
+export function hasSelfCrossing(path: readonly Position[]): boolean {
+  const points = path.map(position => projectToPlane(position, path[0]));
+  const legs = points.slice(1).map((to, index) => ({from: points[index], to}));
+  return legs.some((first, index) =>
+    legs
+      .slice(index + 2)
+      .some(second =>
+        areLegsCrossing(first.from, first.to, second.from, second.to),
+      ),
+  );
+}
