@@ -1,5 +1,6 @@
 import type {Section} from '@/shared/navigation/section';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import {TodayScreen} from './ui/TodayScreen';
 
 export const todaySection: Section = {
   id: 'today',
@@ -7,5 +8,5 @@ export const todaySection: Section = {
   icon: MapPinned,
   minimumRole: 'driver',
   requiresPhone: true,
-  screens: [],
+  screens: [{name: 'Today', path: 'today', component: TodayScreen}],
 };
