@@ -1,0 +1,24 @@
+import type {Handler} from '../callable/handler';
+import {runOperation} from '../callable/runOperation';
+import {readHasConsent} from './location/consent';
+import {mayKeepTrack, saveTrackChunk} from './location/trackChunks';
+import {readOwnTrip} from './tripAccess';
+
+/** Points that may not be kept are acknowledged and discarded, so that they leave the phone's queue. */
+export const uploadTrackChunk: Handler<'uploadTrackChunk'> = (
+  request,
+  {member},
+) =>
+  runOperation(request, member, async transaction => {
+    const [trip, hasConsent] = await Promise.all([
+      readOwnTrip(request.tripId, member, transaction),
+      readHasConsent(transaction, member),
+    ]);
+    if (hasConsent && (!trip || mayKeepTrack(trip))) {
+      saveTrackChunk(
+        transaction,
+        {id: request.tripId, companyId: member.companyId, driverId: member.id},
+        request.points,
+      );
+    }
+  });
