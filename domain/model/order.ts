@@ -1,3 +1,4 @@
+import type {Position} from '../geo/position';
 import type {KstDate, KstTime} from '../time/kst';
 import type {EpochMs} from '../time/units';
 
@@ -40,12 +41,22 @@ export interface OrderEvent {
   serviceDate?: KstDate;
 }
 
+/** An approximate position only centres the pin picker. */
+export type GeocodeFailure =
+  | {status: 'approximate'; position: Position}
+  | {status: 'notFound' | 'unavailable'};
+
+export type GeocodeResult =
+  {status: 'exact'; position: Position} | GeocodeFailure;
+
 export interface Order extends DeliveryDetails {
   id: string;
   companyId: string;
   /** `lat` and `lng` are `null` while the order has no location. */
   lat: number | null;
   lng: number | null;
+  /** Why the last lookup left the order without a location. */
+  geocodeFailure?: GeocodeFailure | null;
   serviceDate: KstDate;
   status: OrderStatus;
   externalOrderId: string | null;

@@ -1,9 +1,14 @@
-import {mkdir, readFile, rm} from 'node:fs/promises';
+import {parseGeocoderUrl} from '@functions/geocoding/parseGeocoderUrl';
+import {existsSync} from 'node:fs';
+import {copyFile, mkdir, readFile, rm} from 'node:fs/promises';
+import {parseEnv} from 'node:util';
 import {build} from 'vite';
 import {runCommand} from '../process/runCommand';
 import {bundleFunctions} from './bundleFunctions';
 
 // Each function writes one production bundle under dist/ and returns the paths of its sources.
+
+const FUNCTIONS_ENVIRONMENT_FILE = 'functions/.env';
 
 const HERMES_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin',
@@ -27,6 +32,18 @@ export async function buildWeb(): Promise<string[]> {
   return sourcePaths;
 }
 
+/** The Firebase CLI reads `.env` from the deployed directory. An invalid setting fails the build. */
+async function copyFunctionsEnvironment(
+  outputDirectory: string,
+): Promise<void> {
+  if (!existsSync(FUNCTIONS_ENVIRONMENT_FILE)) {
+    return;
+  }
+  const settings = parseEnv(await readFile(FUNCTIONS_ENVIRONMENT_FILE, 'utf8'));
+  parseGeocoderUrl(settings.GEOCODER_URL);
+  await copyFile(FUNCTIONS_ENVIRONMENT_FILE, `${outputDirectory}/.env`);
+}
+
 export async function buildFunctions(): Promise<string[]> {
   const outputDirectory = 'dist/functions';
   await rm(outputDirectory, {recursive: true, force: true});
@@ -36,6 +53,7 @@ export async function buildFunctions(): Promise<string[]> {
   );
   const {metafile} = await buildContext.rebuild();
   await buildContext.dispose();
+  await copyFunctionsEnvironment(outputDirectory);
   return Object.keys(metafile.inputs);
 }
 

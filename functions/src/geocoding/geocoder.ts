@@ -1,8 +1,5 @@
 import type {Position} from '@domain/geo/position';
-
-export type GeocodeResult =
-  | {status: 'exact' | 'approximate'; position: Position}
-  | {status: 'notFound' | 'unavailable'};
+import type {GeocodeResult} from '@domain/model/order';
 
 export interface Geocoder {
   geocodeAddress(address: string): Promise<GeocodeResult>;
