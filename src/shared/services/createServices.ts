@@ -9,6 +9,15 @@ import {
   type ConnectionService,
 } from '@/shared/connection/connectionService';
 import {createI18n} from '@/shared/i18n/createI18n';
+import {
+  createOutboxService,
+  type OutboxService,
+} from '@/shared/outbox/outboxService';
+import {
+  createEncryptingCodecLoader,
+  loadPlainCodec,
+} from '@/shared/outbox/recordCodec';
+import {createUserStorage, type UserStorage} from '@/shared/outbox/userStorage';
 import type {PlatformAdapters} from '@/shared/platform/adapters';
 import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
 import {
@@ -23,6 +32,7 @@ import {
   createToastService,
   type ToastService,
 } from '@/shared/toast/toastService';
+import {memoize} from 'es-toolkit';
 import type {i18n} from 'i18next';
 
 /** What an entry point passes in. */
@@ -40,6 +50,8 @@ export interface Services extends AppEnvironment {
   queries: QueryRegistry;
   session: SessionService;
   connection: ConnectionService;
+  outbox: OutboxService;
+  getUserStorage(uid: string): UserStorage;
   preferences: PreferencesService;
   toasts: ToastService;
   i18n: i18n;
@@ -47,12 +59,25 @@ export interface Services extends AppEnvironment {
 }
 
 export function createServices(environment: AppEnvironment): Services {
-  const {firebase, platform} = environment;
+  const {firebase, platform, phone} = environment;
   const callApi = createApiClient(firebase.functions);
   const queries = createQueryRegistry(firebase, platform.storage);
   const session = createSessionService(firebase.auth, queries);
   const connection = createConnectionService(firebase, platform.connectivity);
   const preferences = createPreferencesService(platform.storage);
+  const loadCodec = phone
+    ? createEncryptingCodecLoader(phone.secureStorage)
+    : loadPlainCodec;
+  const getUserStorage = memoize((uid: string) =>
+    createUserStorage(platform.storage, loadCodec, uid),
+  );
+  const outbox = createOutboxService({
+    auth: firebase.auth,
+    callApi,
+    connection,
+    device: platform.device,
+    getUserStorage,
+  });
 
   return {
     ...environment,
@@ -60,10 +85,13 @@ export function createServices(environment: AppEnvironment): Services {
     queries,
     session,
     connection,
+    outbox,
+    getUserStorage,
     preferences,
     toasts: createToastService(),
     i18n: createI18n(preferences, session, platform.device),
     dispose() {
+      outbox.dispose();
       connection.dispose();
       session.dispose();
     },

@@ -1,0 +1,115 @@
+import type {ApiClient} from '@/shared/api/apiClient';
+import type {ConnectionService} from '@/shared/connection/connectionService';
+import type {DeviceAdapter} from '@/shared/platform/adapters';
+import {ApiError} from '@domain/api/errors';
+import {generateId} from '@domain/model/generateId';
+import {delay} from 'es-toolkit';
+import {onAuthStateChanged, type Auth} from 'firebase/auth';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {OutboxOperation, OutboxRequest} from './outboxOperation';
+import {createOutboxQueue, type OutboxQueue} from './outboxQueue';
+import {createOutboxSender, type OutboxSender} from './outboxSender';
+import {EMPTY_OUTBOX_STATE, type OutboxState} from './outboxState';
+import type {UserRecords, UserStorage} from './userStorage';
+
+const FLUSH_TIMEOUT_MS = 10_000;
+
+interface OutboxDependencies {
+  auth: Auth;
+  callApi: ApiClient;
+  connection: ConnectionService;
+  device: DeviceAdapter;
+  getUserStorage(uid: string): UserStorage;
+}
+
+/** The signed-in user's persistent queue of requests. It sends them by itself, now or later. */
+export interface OutboxService {
+  store: StoreApi<OutboxState>;
+  /** Resolves once the request is stored, and rejects if it could not be. */
+  enqueue(request: OutboxRequest): Promise<void>;
+  /** Stores `requests` and the user's `records` in one write, so that process death leaves both or neither. */
+  enqueueWithRecords(
+    requests: OutboxRequest[],
+    records: UserRecords,
+  ): Promise<void>;
+  discard(operation: OutboxOperation): Promise<void>;
+  /** Resolves when nothing more can be sent now, or after FLUSH_TIMEOUT_MS. */
+  flush(): Promise<void>;
+  dispose(): void;
+}
+
+interface UserOutbox {
+  queue: OutboxQueue;
+  sender: OutboxSender;
+  close(): void;
+}
+
+export function createOutboxService({
+  auth,
+  callApi,
+  connection,
+  device,
+  getUserStorage,
+}: OutboxDependencies): OutboxService {
+  const store = createStore<OutboxState>(() => EMPTY_OUTBOX_STATE);
+  let userOutbox: UserOutbox | null = null;
+
+  function openUserOutbox(ownerUid: string): UserOutbox {
+    const queue = createOutboxQueue(getUserStorage(ownerUid), () => ({
+      operationId: `${device.getDeviceId()}-${generateId()}`,
+      ownerUid,
+      queuedAt: Date.now(),
+    }));
+    const sender = createOutboxSender(queue, callApi, connection.store);
+    const stopPublishing = queue.store.subscribe(state =>
+      store.setState(state),
+    );
+    void sender.sendDueOperations();
+    return {
+      queue,
+      sender,
+      close() {
+        sender.dispose();
+        stopPublishing();
+        store.setState(EMPTY_OUTBOX_STATE);
+      },
+    };
+  }
+
+  async function updateQueue(
+    update: (queue: OutboxQueue) => Promise<void>,
+  ): Promise<void> {
+    if (!userOutbox) {
+      throw new ApiError(
+        'unauthenticated',
+        'the outbox needs a signed-in user',
+      );
+    }
+    const {queue, sender} = userOutbox;
+    await update(queue);
+    void sender.sendDueOperations();
+  }
+
+  const stopWatchingAuth = onAuthStateChanged(auth, user => {
+    userOutbox?.close();
+    userOutbox = user && openUserOutbox(user.uid);
+  });
+
+  return {
+    store,
+    enqueue: request => updateQueue(queue => queue.add([request], {})),
+    enqueueWithRecords: (requests, records) =>
+      updateQueue(queue => queue.add(requests, records)),
+    discard: operation => updateQueue(queue => queue.remove(operation)),
+    flush: () =>
+      Promise.race([
+        userOutbox?.sender.sendDueOperations(),
+        delay(FLUSH_TIMEOUT_MS),
+      ]),
+    dispose() {
+      stopWatchingAuth();
+      userOutbox?.close();
+      userOutbox = null;
+    },
+  };
+}
