@@ -1,0 +1,158 @@
+import {computeDistanceKm} from '../geo/position';
+import type {GpsFix, TrackPoint} from '../model/track';
+import {MS_PER_SECOND, type EpochMs} from '../time/units';
+import {
+  areInconsistent,
+  exceedsMaxSpeed,
+  isAccurate,
+  isMoving,
+  isOutlier,
+  isSampleDue,
+  isWithinNoise,
+} from './fixRules';
+import {hasMovedWithoutSignal, isLongOutage} from './signalGap';
+
+/** For about this long after a cold start, a provider can report a cached or Wi-Fi position as accurate. */
+const WARM_UP_MS = 30 * MS_PER_SECOND;
+
+/** All that the filter remembers. It is JSON of constant size, so a trip can resume from it. */
+export interface TrackState {
+  distanceKm: number;
+  hasSignalGap: boolean;
+  firstPoint: TrackPoint | null;
+  lastPoint: TrackPoint | null;
+  /** The newest accurate fix. Only the next one shows whether it is an outlier. */
+  unverifiedFix: GpsFix | null;
+  lastVerifiedFix: GpsFix | null;
+  /** The time of the newest fix of any accuracy, or of the start. */
+  lastFixAt: EpochMs;
+}
+
+export interface TrackUpdate {
+  track: TrackState;
+  acceptedPoints: TrackPoint[];
+}
+
+export function startTrack(startedAt: EpochMs): TrackState {
+  return {
+    distanceKm: 0,
+    hasSignalGap: false,
+    firstPoint: null,
+    lastPoint: null,
+    unverifiedFix: null,
+    lastVerifiedFix: null,
+    lastFixAt: startedAt,
+  };
+}
+
+function acceptNothing(track: TrackState): TrackUpdate {
+  return {track, acceptedPoints: []};
+}
+
+function acceptPoint(
+  track: TrackState,
+  lastPoint: TrackPoint,
+  point: TrackPoint,
+): TrackUpdate {
+  return {
+    track: {
+      ...track,
+      lastPoint: point,
+      distanceKm: track.distanceKm + computeDistanceKm(lastPoint, point),
+    },
+    // The first point can be replaced until the vehicle has left it.
+    acceptedPoints: track.distanceKm === 0 ? [lastPoint, point] : [point],
+  };
+}
+
+function sampleVerifiedFix(track: TrackState, fix: GpsFix): TrackUpdate {
+  const {lastPoint} = track;
+  if (!lastPoint) {
+    return acceptNothing({...track, firstPoint: fix, lastPoint: fix});
+  }
+  const isAccepted =
+    isSampleDue(lastPoint, fix) &&
+    !isWithinNoise(lastPoint, fix) &&
+    !exceedsMaxSpeed(lastPoint, fix);
+  return isAccepted ? acceptPoint(track, lastPoint, fix) : acceptNothing(track);
+}
+
+function contradictsFirstFixes(
+  track: TrackState,
+  previousFix: GpsFix,
+  fix: GpsFix,
+): boolean {
+  const firstFix = track.firstPoint ?? previousFix;
+  return (
+    track.distanceKm === 0 &&
+    previousFix.timestampMs - firstFix.timestampMs < WARM_UP_MS &&
+    areInconsistent(previousFix, fix)
+  );
+}
+
+function addAccurateFix(track: TrackState, fix: GpsFix): TrackUpdate {
+  const {lastVerifiedFix, unverifiedFix} = track;
+  const nextTrack = {...track, unverifiedFix: fix};
+  if (!unverifiedFix || contradictsFirstFixes(track, unverifiedFix, fix)) {
+    return acceptNothing({
+      ...nextTrack,
+      firstPoint: null,
+      lastPoint: null,
+      lastVerifiedFix: null,
+    });
+  }
+  if (lastVerifiedFix && isOutlier(lastVerifiedFix, unverifiedFix, fix)) {
+    return acceptNothing(nextTrack);
+  }
+  return sampleVerifiedFix(
+    {...nextTrack, lastVerifiedFix: unverifiedFix},
+    unverifiedFix,
+  );
+}
+
+/** Applies one reading. A fix that is older than the start, or not newer than the last one, changes nothing. */
+export function filterGpsFix(track: TrackState, fix: GpsFix): TrackUpdate {
+  const {unverifiedFix, lastFixAt} = track;
+  if (
+    fix.timestampMs < lastFixAt ||
+    fix.timestampMs === unverifiedFix?.timestampMs
+  ) {
+    return acceptNothing(track);
+  }
+  const nextTrack = {
+    ...track,
+    lastFixAt: fix.timestampMs,
+    hasSignalGap:
+      track.hasSignalGap ||
+      isLongOutage(unverifiedFix, fix.timestampMs - lastFixAt) ||
+      (unverifiedFix !== null && hasMovedWithoutSignal(unverifiedFix, fix)),
+  };
+  return isAccurate(fix)
+    ? addAccurateFix(nextTrack, fix)
+    : acceptNothing(nextTrack);
+}
+
+/** Adds the distance from the last sample to the last plausible fix. */
+export function finishTrack(track: TrackState, endedAt: EpochMs): TrackUpdate {
+  const {lastPoint, lastVerifiedFix, unverifiedFix} = track;
+  const nextTrack = {
+    ...track,
+    hasSignalGap:
+      track.hasSignalGap ||
+      isLongOutage(unverifiedFix, endedAt - track.lastFixAt),
+  };
+  if (!lastPoint || !lastVerifiedFix || !unverifiedFix) {
+    return acceptNothing(nextTrack);
+  }
+  const lastFix = areInconsistent(lastVerifiedFix, unverifiedFix)
+    ? lastVerifiedFix
+    : unverifiedFix;
+  const endsInMotion =
+    track.distanceKm > 0 &&
+    isMoving(lastFix) &&
+    lastFix.timestampMs > lastPoint.timestampMs &&
+    !exceedsMaxSpeed(lastPoint, lastFix);
+  return endsInMotion
+    ? acceptPoint(nextTrack, lastPoint, lastFix)
+    : sampleVerifiedFix(nextTrack, lastFix);
+}
