@@ -1,3 +1,4 @@
+import {computeLatenessMs} from '../dispatch/schedule';
 import type {RouteStop, StopStatus} from '../model/route';
 
 export interface Progress {
@@ -9,6 +10,13 @@ export interface Progress {
 
 export function isPending(stop: Pick<RouteStop, 'status'>): boolean {
   return stop.status === 'pending';
+}
+
+/** Whether the ETA of a pending stop is after its time window. */
+export function isLate(stop: RouteStop): boolean {
+  return (
+    isPending(stop) && computeLatenessMs(stop, stop.serviceDate, stop.eta) > 0
+  );
 }
 
 export function computeProgress(stops: readonly RouteStop[]): Progress {

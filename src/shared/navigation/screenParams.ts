@@ -9,7 +9,7 @@ export interface ScreenParams {
   Today: undefined;
   Dispatch: {date?: KstDate} | undefined;
   Orders: {date?: KstDate; status?: OrderStatus} | undefined;
-  LiveMap: undefined;
+  LiveMap: {driverId?: string} | undefined;
   TripLog:
     {month?: KstMonth; vehicleId?: string; driverId?: string} | undefined;
   TripExport: {month?: KstMonth; vehicleId?: string} | undefined;

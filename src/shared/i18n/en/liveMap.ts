@@ -1,1 +1,34 @@
-export const liveMap = {};
+export const liveMap = {
+  driverCount_one: '{{count}} driver',
+  driverCount_other: '{{count}} drivers',
+  progress: '{{deliveredCount}} / {{totalCount}} delivered',
+  delivered: 'Delivered',
+  failed: 'Failed',
+  remaining: 'Remaining',
+  allDrivers: 'All drivers',
+  routeDetail: 'Route of {{name}}',
+  nextStop: 'Next: {{label}}',
+  finishedAt: 'Finished at {{time}}',
+  noRoute: 'No route today',
+  late: 'Due by {{time}}',
+  lastSeen: {
+    now: 'Just now',
+    minutes: '{{minutes}} min ago',
+    hours: '{{hours}} h ago',
+  },
+  statuses: {
+    paused: 'Paused',
+    finished: 'Finished',
+    notStarted: 'Not started',
+    noConsent: 'Not sharing',
+    noPosition: 'No location',
+  },
+  positionsUnavailable: 'Could not load driver locations.',
+  noRoutes: 'No routes are published for today.',
+  openDispatch: 'Dispatch',
+  empty: {
+    title: 'No drivers yet',
+    message: 'Drivers appear here while they are on a route or a trip.',
+    action: 'Go to Drivers',
+  },
+};

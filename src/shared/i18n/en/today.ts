@@ -34,7 +34,8 @@ export const today = {
     windowUntil: 'By {{time}}',
     pickup: 'Pick up at the start first',
     awaitingSync: 'Not sent yet',
-    results: {
+    times: {
+      pending: 'ETA {{time}}',
       delivered: 'Delivered {{time}}',
       failed: 'Failed {{time}}',
     },

@@ -1,1 +1,34 @@
-export const liveMap = {};
+export const liveMap = {
+  driverCount_one: '기사 {{count}}명',
+  driverCount_other: '기사 {{count}}명',
+  progress: '{{deliveredCount}} / {{totalCount}} 완료',
+  delivered: '배송 완료',
+  failed: '실패',
+  remaining: '남은 배송',
+  allDrivers: '전체 기사',
+  routeDetail: '{{name}} 기사의 배송 경로',
+  nextStop: '다음: {{label}}',
+  finishedAt: '{{time}} 종료',
+  noRoute: '오늘 배차 없음',
+  late: '요청 시간({{time}}) 초과 예상',
+  lastSeen: {
+    now: '방금 전',
+    minutes: '{{minutes}}분 전',
+    hours: '{{hours}}시간 전',
+  },
+  statuses: {
+    paused: '공유 일시 중지',
+    finished: '업무 종료',
+    notStarted: '출발 전',
+    noConsent: '위치 미동의',
+    noPosition: '위치 없음',
+  },
+  positionsUnavailable: '기사 위치를 불러오지 못했습니다.',
+  noRoutes: '오늘 확정된 배차가 없습니다.',
+  openDispatch: '배차하기',
+  empty: {
+    title: '등록된 기사가 없습니다',
+    message: '배송 중이거나 운행 중인 기사가 여기에 표시됩니다.',
+    action: '기사 관리로 이동',
+  },
+};

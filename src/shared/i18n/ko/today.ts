@@ -34,7 +34,8 @@ export const today = {
     windowUntil: '{{time}}까지',
     pickup: '출발지에서 상차 후 배송',
     awaitingSync: '전송 대기',
-    results: {
+    times: {
+      pending: '{{time}} 예정',
       delivered: '{{time}} 완료',
       failed: '{{time}} 실패',
     },
