@@ -1,16 +1,9 @@
 import type {MapCommand, MapEvent} from '@/shared/map/protocol';
-import type {MapScene} from '@/shared/map/scene';
+import {EMPTY_SCENE} from '@/shared/map/scene';
 import type {MapFrameProps} from '@/shared/platform/components';
 import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
 import {Pressable, TextInput, View} from 'react-native';
 import {groupStops} from '../../map/stops/groupStops';
-
-const EMPTY_SCENE: MapScene = {
-  polylines: [],
-  stops: [],
-  markers: [],
-  drivers: [],
-};
 
 interface SceneElementProps {
   testID: string;

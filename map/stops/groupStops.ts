@@ -3,7 +3,7 @@ import {groupBy, sortBy} from 'es-toolkit';
 
 /** About 1 m. */
 const POSITION_DECIMAL_PLACES = 5;
-const STATUS_PRIORITIES = {pending: 0, failed: 1, delivered: 2};
+const STATUS_RANKS = {pending: 0, failed: 1, delivered: 2};
 
 /** The stops of one marker. The marker shows the first. */
 export type StopGroup = MapStop[];
@@ -14,14 +14,13 @@ function getPositionKey({position: {lat, lng}}: MapStop): string {
     .join();
 }
 
-/** Groups stops by position. A group starts with its selected stop, else with the next one to deliver. */
+/** Groups stops by position. Groups and their stops are ranked: the selected, then the next to deliver. */
 export function groupStops(stops: readonly MapStop[]): StopGroup[] {
-  return Object.values(groupBy(stops, getPositionKey)).map(group =>
-    sortBy(group, [
-      stop => (stop.isSelected ? 0 : 1),
-      stop => (stop.isDimmed ? 1 : 0),
-      stop => STATUS_PRIORITIES[stop.status ?? 'pending'],
-      stop => stop.number ?? Infinity,
-    ]),
-  );
+  const rankedStops = sortBy(stops, [
+    stop => (stop.isSelected ? 0 : 1),
+    stop => (stop.isDimmed ? 1 : 0),
+    stop => STATUS_RANKS[stop.status ?? 'pending'],
+    stop => stop.number ?? Infinity,
+  ]);
+  return Object.values(groupBy(rankedStops, getPositionKey));
 }

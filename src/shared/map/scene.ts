@@ -1,5 +1,7 @@
 import type {Position} from '@domain/geo/position';
 
+// Every `color` is in the form #RRGGBB.
+
 export interface MapPolyline {
   id: string;
   positions: readonly Position[];
@@ -51,6 +53,13 @@ export interface MapScene {
   markers: readonly MapMarker[];
   drivers: readonly MapDriver[];
 }
+
+export const EMPTY_SCENE: MapScene = {
+  polylines: [],
+  stops: [],
+  markers: [],
+  drivers: [],
+};
 
 export function getScenePositions(scene: MapScene): Position[] {
   const points = [...scene.stops, ...scene.markers, ...scene.drivers];

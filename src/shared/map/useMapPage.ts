@@ -46,7 +46,10 @@ export function useMapPage(handlers: MapEventHandlers): MapPage {
     if (loadCount > 0) {
       return;
     }
-    const timer = setTimeout(() => setFailure('loadTimeout'), LOAD_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => setFailure(knownFailure => knownFailure ?? 'loadTimeout'),
+      LOAD_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, [frameKey, loadCount]);
 

@@ -1,0 +1,46 @@
+import type {MapDriver} from '@/shared/map/scene';
+import type {MapLibreMap} from 'maplibre-gl';
+import {sendEvent} from '../bridge';
+import {createElement} from '../createElement';
+import {createMarkerCollection, type RenderMarkers} from './markerCollection';
+
+function createDriverButton(driverId: string): HTMLButtonElement {
+  const button = createElement('button', 'driver-button');
+  button.addEventListener('click', event => {
+    // The map would also report a press on what is under the marker.
+    event.stopPropagation();
+    sendEvent({type: 'driverPress', driverId});
+  });
+  return button;
+}
+
+function renderDriver(element: HTMLElement, driver: MapDriver): void {
+  element.dataset.kind = 'driver';
+  element.classList.toggle('selected', driver.isSelected ?? false);
+  element.style.setProperty(
+    '--marker-color',
+    driver.isStale ? 'var(--color-neutralSolid)' : driver.color,
+  );
+
+  const label = createElement('span', 'driver-label');
+  label.append(
+    createElement('span', 'driver-name', driver.name),
+    createElement('span', 'driver-progress', driver.progress),
+  );
+  // The button is reused, so that it keeps the keyboard focus.
+  const button =
+    element.querySelector('button') ??
+    element.appendChild(createDriverButton(driver.id));
+  button.replaceChildren(label, createElement('span', 'symbol'));
+}
+
+export function createDriverMarkers(
+  map: MapLibreMap,
+): RenderMarkers<MapDriver> {
+  return createMarkerCollection<MapDriver>(map, {
+    getId: driver => driver.id,
+    getPosition: driver => driver.position,
+    isAnimated: () => true,
+    renderContent: renderDriver,
+  });
+}
