@@ -5,6 +5,7 @@ import {
 import {ServicesContext} from '@/shared/services/ServicesContext';
 import {ThemeProvider} from '@/shared/theme/ThemeProvider';
 import {ToastHost} from '@/shared/toast/ToastHost';
+import {TrackingContext} from '@/tracking/TrackingContext';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -20,20 +21,22 @@ interface AppProps {
 export function App({runtime, components}: AppProps): React.JSX.Element {
   return (
     <ServicesContext value={runtime.services}>
-      <PlatformComponentsContext value={components}>
-        <I18nextProvider i18n={runtime.services.i18n}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider>
-              <ThemeProvider>
-                <NavigationProvider>
-                  <RootNavigator />
-                </NavigationProvider>
-                <ToastHost />
-              </ThemeProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </I18nextProvider>
-      </PlatformComponentsContext>
+      <TrackingContext value={runtime.tracking}>
+        <PlatformComponentsContext value={components}>
+          <I18nextProvider i18n={runtime.services.i18n}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <ThemeProvider>
+                  <NavigationProvider>
+                    <RootNavigator />
+                  </NavigationProvider>
+                  <ToastHost />
+                </ThemeProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </PlatformComponentsContext>
+      </TrackingContext>
     </ServicesContext>
   );
 }

@@ -1,0 +1,94 @@
+import {getErrorMessage} from '@/shared/i18n/getErrorMessage';
+import {waitForState} from '@/shared/lib/waitForState';
+import type {Unsubscribe} from '@/shared/platform/adapters';
+import type {
+  NotificationActionId,
+  PhoneAdapters,
+} from '@/shared/platform/phoneAdapters';
+import type {Services} from '@/shared/services/createServices';
+import type {StoreApi} from 'zustand/vanilla';
+import type {EndedTrip, RecordingState} from '../recording/recordingState';
+import type {TripControls} from './tripControls';
+
+/** Connects Start and Stop to what happens outside the screens: notification actions, Settings and the session. */
+export function handleTripEvents(
+  {session, toasts, i18n}: Services,
+  {appState, notifications}: PhoneAdapters,
+  controls: TripControls,
+  recordingStore: StoreApi<RecordingState>,
+): Unsubscribe {
+  /** Nobody sees a toast while the app is in the background. */
+  function showResult(message: string, type: 'info' | 'error'): void {
+    if (appState.isActive()) {
+      toasts.showToast(message, type);
+      return;
+    }
+    notifications
+      .showMessage({
+        id: 'tripResult',
+        title: i18n.t('common.appName'),
+        body: message,
+        channelName: i18n.t('tracking.channels.messages'),
+      })
+      .catch(console.warn);
+  }
+
+  function showFailure(error: unknown): void {
+    showResult(getErrorMessage(i18n.t, error), 'error');
+  }
+
+  function showEndedTrip(trip: EndedTrip): void {
+    if (trip.isDiscarded) {
+      showResult(
+        i18n.t(
+          trip.hasSignalGap
+            ? 'tracking.discardedWithoutSignal'
+            : 'tracking.discarded',
+        ),
+        'info',
+      );
+    } else {
+      controls.setPrompt({type: 'summary', trip});
+    }
+  }
+
+  async function runAction(actionId: NotificationActionId): Promise<void> {
+    if (actionId === 'stopTrip') {
+      return controls.requestStop();
+    }
+    // The action opens the app: Android starts a location service only from the foreground.
+    await waitForState(
+      {getState: appState.isActive, subscribe: appState.subscribe},
+      isActive => isActive,
+    );
+    return controls.requestStart();
+  }
+
+  function retryStartAfterSettings(isActive: boolean): void {
+    const {prompt} = controls.store.getState();
+    if (isActive && prompt?.type === 'permission') {
+      controls.requestStart({vehicle: prompt.vehicle}).catch(showFailure);
+    }
+  }
+
+  const subscriptions = [
+    notifications.subscribeToActions(actionId =>
+      runAction(actionId).catch(showFailure),
+    ),
+    appState.subscribe(retryStartAfterSettings),
+    session.addSignOutTask(controls.requestStop),
+    session.store.subscribe(({status}) => {
+      if (status === 'signedOut') {
+        controls.setPrompt(null);
+      } else if (status === 'deactivated') {
+        controls.requestStop().catch(showFailure);
+      }
+    }),
+    recordingStore.subscribe(({lastEndedTrip}, previous) => {
+      if (lastEndedTrip && lastEndedTrip !== previous.lastEndedTrip) {
+        showEndedTrip(lastEndedTrip);
+      }
+    }),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

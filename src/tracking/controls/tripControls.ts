@@ -1,0 +1,106 @@
+import {waitForState} from '@/shared/lib/waitForState';
+import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
+import type {Services} from '@/shared/services/createServices';
+import type {Trip} from '@domain/model/trip';
+import type {Vehicle} from '@domain/model/vehicle';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {
+  findRecordingIssue,
+  type RecordingIssue,
+} from '../permissions/permissionIssues';
+import type {PermissionService} from '../permissions/permissionService';
+import type {RecordingService} from '../recording/recordingService';
+import type {EndedTrip} from '../recording/recordingState';
+import {selectVehicle} from './startConditions';
+import {
+  readActiveMember,
+  readTripOfOtherPhone,
+  readVehicles,
+} from './startQueries';
+
+/** What Start or Stop needs to ask or show. The app displays it as a sheet over any screen. */
+export type TripPrompt =
+  | {type: 'vehicle'}
+  | {type: 'permission'; issue: RecordingIssue; vehicle: Vehicle}
+  | {type: 'otherPhone'; trip: Trip}
+  | {type: 'summary'; trip: EndedTrip};
+
+interface StartOptions {
+  /** Defaults to the last vehicle, else the member's default one. */
+  vehicle?: Vehicle;
+  acceptsForegroundOnly?: boolean;
+}
+
+/** Start and Stop, as both the buttons and the notification's actions run them. */
+export interface TripControls {
+  store: StoreApi<{prompt: TripPrompt | null}>;
+  /** Starts a trip, or sets the prompt for the first condition that is not met. */
+  requestStart(options?: StartOptions): Promise<void>;
+  requestStop(): Promise<void>;
+  setPrompt(prompt: TripPrompt | null): void;
+}
+
+export function createTripControls(
+  services: Services,
+  phone: PhoneAdapters,
+  recorder: RecordingService,
+  permissions: PermissionService,
+): TripControls {
+  const store = createStore<{prompt: TripPrompt | null}>(() => ({
+    prompt: null,
+  }));
+  const setPrompt = (prompt: TripPrompt | null): void =>
+    store.setState({prompt});
+
+  async function startTrip(
+    vehicle: Vehicle,
+    acceptsForegroundOnly = false,
+  ): Promise<void> {
+    const states = await permissions.refresh();
+    const issue = findRecordingIssue(states);
+    if (issue && !(issue === 'backgroundDenied' && acceptsForegroundOnly)) {
+      return setPrompt({type: 'permission', issue, vehicle});
+    }
+    await recorder.startTrip(vehicle);
+    setPrompt(null);
+    if (!states.areNotificationsEnabled) {
+      await phone.permissions.requestPermission('notifications');
+      await permissions.refresh();
+    }
+  }
+
+  return {
+    store,
+    setPrompt,
+
+    async requestStart(options = {}) {
+      const member = await readActiveMember(services);
+      const {recording, lastVehicleId} = await waitForState(
+        recorder.store,
+        state => state.isRestored,
+      );
+      if (!member || recording) {
+        return setPrompt(null);
+      }
+      const tripOfOtherPhone = await readTripOfOtherPhone(services, member);
+      if (tripOfOtherPhone) {
+        return setPrompt({type: 'otherPhone', trip: tripOfOtherPhone});
+      }
+      const vehicle =
+        options.vehicle ??
+        selectVehicle(
+          await readVehicles(services, member),
+          lastVehicleId,
+          member,
+        );
+      return vehicle
+        ? startTrip(vehicle, options.acceptsForegroundOnly)
+        : setPrompt({type: 'vehicle'});
+    },
+
+    async requestStop() {
+      await waitForState(recorder.store, state => state.isRestored);
+      await recorder.stopTrip();
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
+import type {Services} from '@/shared/services/createServices';
+import type {StoreApi} from 'zustand/vanilla';
+import {handleTripEvents} from './controls/handleTripEvents';
+import {createTripControls, type TripControls} from './controls/tripControls';
+import {
+  createLocationWatcher,
+  type LocationWatcher,
+} from './location/locationWatcher';
+import {
+  createPermissionService,
+  type PermissionService,
+} from './permissions/permissionService';
+import {createRecordingService} from './recording/recordingService';
+import type {RecordingState} from './recording/recordingState';
+import {runBackgroundTracking} from './statusBar/runBackgroundTracking';
+import {showTripAlerts} from './statusBar/showTripAlerts';
+
+export interface TrackingServices {
+  permissions: PermissionService;
+  location: LocationWatcher;
+  recordingStore: StoreApi<RecordingState>;
+  controls: TripControls;
+}
+
+/** Trip recording and location sharing. They run whether or not a screen is mounted. */
+export interface Tracking extends TrackingServices {
+  dispose(): void;
+}
+
+export function createTracking(
+  services: Services,
+  phone: PhoneAdapters,
+): Tracking {
+  function canUploadPoints(): boolean {
+    const session = services.session.store.getState();
+    return (
+      session.status === 'active' &&
+      session.member.locationConsent?.isGranted === true &&
+      !session.member.sharingPaused
+    );
+  }
+
+  const permissions = createPermissionService(phone);
+  const recorder = createRecordingService(
+    services,
+    phone.clock,
+    canUploadPoints,
+  );
+  const location = createLocationWatcher(phone, permissions, recorder.addFix);
+  const controls = createTripControls(services, phone, recorder, permissions);
+  const tracking = {
+    permissions,
+    location,
+    recordingStore: recorder.store,
+    controls,
+  };
+
+  const disposers = [
+    location.subscribeToTicks(recorder.handleTick),
+    handleTripEvents(services, phone, controls, recorder.store),
+    runBackgroundTracking(services, phone, tracking),
+    showTripAlerts(services.i18n, phone.notifications, tracking),
+    location.dispose,
+    recorder.dispose,
+    permissions.dispose,
+  ];
+  return {...tracking, dispose: () => disposers.forEach(dispose => dispose())};
+}

@@ -1,0 +1,57 @@
+import {isOnline} from '@/shared/connection/connectionService';
+import type {ClockAdapter} from '@/shared/platform/phoneAdapters';
+import type {Services} from '@/shared/services/createServices';
+import {isEqual} from 'es-toolkit';
+import {onAuthStateChanged} from 'firebase/auth';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {createDraftStorage} from './draftStorage';
+import {INITIAL_RECORDING_STATE, type RecordingState} from './recordingState';
+import {createTripRecorder, type TripRecorder} from './tripRecorder';
+
+/** The recorder of whoever is signed in. While nobody is, its methods do nothing. */
+export interface RecordingService extends TripRecorder {
+  store: StoreApi<RecordingState>;
+  dispose(): void;
+}
+
+export function createRecordingService(
+  {firebase, outbox, connection, getUserStorage}: Services,
+  clock: ClockAdapter,
+  canUploadPoints: () => boolean,
+): RecordingService {
+  const store = createStore<RecordingState>(() => INITIAL_RECORDING_STATE);
+  let currentRecorder: TripRecorder | null = null;
+
+  function createUserRecorder(uid: string): TripRecorder {
+    const recorder = createTripRecorder({
+      storage: createDraftStorage(getUserStorage(uid), outbox),
+      clock,
+      isOnline: () => isOnline(connection.store.getState()),
+      canUploadPoints,
+      onChange(changes) {
+        const state = {...store.getState(), ...changes};
+        if (recorder === currentRecorder && !isEqual(state, store.getState())) {
+          store.setState(state);
+        }
+      },
+    });
+    return recorder;
+  }
+
+  const stopWatchingAuth = onAuthStateChanged(firebase.auth, user => {
+    currentRecorder = user && createUserRecorder(user.uid);
+    store.setState({...INITIAL_RECORDING_STATE, isRestored: !user});
+  });
+
+  return {
+    store,
+    startTrip: async vehicle => currentRecorder?.startTrip(vehicle),
+    stopTrip: async () => currentRecorder?.stopTrip(),
+    addFix: async fix => currentRecorder?.addFix(fix),
+    handleTick: async () => currentRecorder?.handleTick(),
+    dispose() {
+      stopWatchingAuth();
+      currentRecorder = null;
+    },
+  };
+}
