@@ -14,7 +14,8 @@ export interface ScreenParams {
     {month?: KstMonth; vehicleId?: string; driverId?: string} | undefined;
   TripExport: {month?: KstMonth; vehicleId?: string} | undefined;
   TripCreate: {vehicleId?: string} | undefined;
-  TripEdit: {tripId: string};
+  /** `month` finds the trip in the offline cache. It defaults to the current month. */
+  TripEdit: {tripId: string; month?: KstMonth};
   FuelSettlement: {month?: KstMonth} | undefined;
   Vehicles: undefined;
   VehicleCreate: undefined;
