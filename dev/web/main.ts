@@ -4,7 +4,8 @@ import {browserSessionPersistence} from 'firebase/auth';
 import {mountApp} from '../../web/mountApp';
 import {createEmulatorClient} from '../emulators/createEmulatorClient';
 import {getPorts} from '../emulators/ports';
-import {createFakePhoneAdapters} from '../fakes/fakePhoneAdapters';
+import {mountDevPanel} from './DevPanel';
+import {createSimulatedPhone} from './simulatedPhone';
 
 const PHONE_MODE_KEY = 'phone';
 
@@ -16,15 +17,23 @@ function isSimulatedPhone(): boolean {
   return sessionStorage.getItem(PHONE_MODE_KEY) !== null;
 }
 
+// Each tab has its own sign-in, so a manager and a driver can be open side by side.
+const firebase = createEmulatorClient(
+  getPorts(Number(location.port)),
+  browserSessionPersistence,
+);
+const simulatedPhone = isSimulatedPhone()
+  ? createSimulatedPhone(firebase.firestore)
+  : null;
+
 mountApp(
   createAppRuntime({
-    // Each tab has its own sign-in, so a manager and a driver can be open side by side.
-    firebase: createEmulatorClient(
-      getPorts(Number(location.port)),
-      browserSessionPersistence,
-    ),
+    firebase,
     webUrl: location.origin,
-    platform: createWebAdapters(),
-    phone: isSimulatedPhone() ? createFakePhoneAdapters() : null,
+    platform: simulatedPhone?.platform ?? createWebAdapters(),
+    phone: simulatedPhone?.phone ?? null,
   }),
 );
+if (simulatedPhone) {
+  mountDevPanel(simulatedPhone);
+}

@@ -1,4 +1,7 @@
-import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
+import type {
+  ClockAdapter,
+  PhoneAdapters,
+} from '@/shared/platform/phoneAdapters';
 import type {Services} from '@/shared/services/createServices';
 import type {StoreApi} from 'zustand/vanilla';
 import {handleTripEvents} from './controls/handleTripEvents';
@@ -25,6 +28,7 @@ export interface TrackingServices {
 
 /** Trip recording and location sharing. They run whether or not a screen is mounted. */
 export interface Tracking extends TrackingServices {
+  clock: ClockAdapter;
   dispose(): void;
 }
 
@@ -65,5 +69,9 @@ export function createTracking(
     recorder.dispose,
     permissions.dispose,
   ];
-  return {...tracking, dispose: () => disposers.forEach(dispose => dispose())};
+  return {
+    ...tracking,
+    clock: phone.clock,
+    dispose: () => disposers.forEach(dispose => dispose()),
+  };
 }

@@ -1,7 +1,6 @@
 import type {OperationName, OperationPayload} from '@domain/api/callables';
 import type {OperationFields} from '@domain/api/definition';
 import type {ApiErrorDetails} from '@domain/api/errors';
-import {uniqBy} from 'es-toolkit';
 
 export type OutboxRequest<TName extends OperationName = OperationName> = {
   [TKey in TName]: {
@@ -27,14 +26,4 @@ export type PendingOperation = OutboxOperation & {isAcknowledged: boolean};
 
 export function isTrackUpload(operation: OutboxRequest): boolean {
   return operation.name === 'uploadTrackChunk';
-}
-
-/** Counts the trips and stop results that await sync, however many operations each has. */
-export function countPendingItems(
-  operations: readonly OutboxOperation[],
-): number {
-  return uniqBy(
-    operations.filter(operation => !isTrackUpload(operation)),
-    operation => operation.orderingKey,
-  ).length;
 }

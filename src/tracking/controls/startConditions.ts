@@ -1,6 +1,5 @@
 import type {PendingOperation} from '@/shared/outbox/outboxOperation';
 import type {QueryState} from '@/shared/query/liveQuery';
-import type {QueryDescriptor} from '@/shared/query/queryDescriptor';
 import type {Member} from '@domain/model/member';
 import type {Trip} from '@domain/model/trip';
 import type {Vehicle} from '@domain/model/vehicle';
@@ -17,19 +16,6 @@ export function selectVehicle(
   return findVehicle(lastVehicleId) ?? findVehicle(defaultVehicleId) ?? null;
 }
 
-export function describeRecordingTripsQuery(
-  member: Member,
-): QueryDescriptor<'trips'> {
-  return {
-    collection: 'trips',
-    filters: [
-      ['companyId', '==', member.companyId],
-      ['driverId', '==', member.id],
-      ['status', '==', 'recording'],
-    ],
-  };
-}
-
 /** Returns a recording trip that this phone has not ended. A cached result may be stale, so it never blocks Start. */
 export function findTripOfOtherPhone(
   recordingTrips: QueryState<Trip[]>,
@@ -43,7 +29,7 @@ export function findTripOfOtherPhone(
   );
   return (
     recordingTrips.data?.find(
-      trip => !trip.deleted && !pendingKeys.has(getTripOrderingKey(trip.id)),
+      trip => !pendingKeys.has(getTripOrderingKey(trip.id)),
     ) ?? null
   );
 }

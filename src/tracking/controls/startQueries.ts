@@ -1,3 +1,4 @@
+import {describeRecordingTripsQuery} from '@/entities/trip/model/tripQueries';
 import {describeVehiclesQuery} from '@/entities/vehicle/model/vehiclesQuery';
 import {isOnline} from '@/shared/connection/connectionService';
 import {waitForState} from '@/shared/lib/waitForState';
@@ -6,10 +7,7 @@ import type {Member} from '@domain/model/member';
 import type {Trip} from '@domain/model/trip';
 import type {Vehicle} from '@domain/model/vehicle';
 import {delay} from 'es-toolkit';
-import {
-  describeRecordingTripsQuery,
-  findTripOfOtherPhone,
-} from './startConditions';
+import {findTripOfOtherPhone} from './startConditions';
 
 /** On a slow network, Start goes ahead as it does offline. */
 const SERVER_CHECK_TIMEOUT_MS = 3000;

@@ -27,7 +27,7 @@ export type TripPrompt =
 
 interface StartOptions {
   /** Defaults to the last vehicle, else the member's default one. */
-  vehicle?: Vehicle;
+  vehicle?: Vehicle | null;
   acceptsForegroundOnly?: boolean;
 }
 

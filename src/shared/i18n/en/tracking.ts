@@ -10,9 +10,8 @@ export const tracking = {
     label: 'Vehicle',
     choose: 'Choose vehicle',
     change: 'Change vehicle: {{plate}}',
-    pickerTitle: 'Which vehicle are you driving?',
-    emptyTitle: 'No vehicles yet',
-    emptyMessage: 'You can record trips once an admin has added a vehicle.',
+    empty:
+      'There are no vehicles yet. You can record trips once an admin has added one.',
   },
   otherPhone: {
     notice: 'A trip is recording on another phone',
@@ -24,17 +23,18 @@ export const tracking = {
   },
   summary: {
     title: 'Trip saved',
-    distance: 'Distance',
     duration: 'Duration',
     odometer: 'Odometer after',
     purpose: 'Purpose',
-    purposePending:
-      'Once sent, the trip takes the purpose of your last trip between these places. You can also choose now.',
+    purposeHint:
+      'If you change it, your next trip between these places gets the same purpose.',
+    offlineHint:
+      'The trip is sent once you are online. Unless you choose now, it gets the purpose you last set for this route.',
     signalGap:
       'The GPS signal was lost for part of this trip. Check the distance against the odometer.',
     edit: 'Edit trip',
   },
-  allow: 'Allow',
+  continue: 'Continue',
   openSettings: 'Open settings',
   recordInForeground: 'Record with the app open',
   issues: {

@@ -7,12 +7,11 @@ export const tracking = {
   discardedWithoutSignal:
     'GPS 신호가 없어 운행을 기록하지 못했습니다. 운행 기록에서 직접 추가해 주세요.',
   vehicle: {
-    label: '차량',
+    label: '운행 차량',
     choose: '차량 선택',
     change: '차량 변경: {{plate}}',
-    pickerTitle: '어느 차량으로 운행하나요?',
-    emptyTitle: '등록된 차량이 없습니다',
-    emptyMessage: '관리자가 차량을 등록하면 운행을 기록할 수 있습니다.',
+    empty:
+      '등록된 차량이 없습니다. 관리자가 차량을 등록하면 운행을 기록할 수 있습니다.',
   },
   otherPhone: {
     notice: '다른 휴대폰에서 운행을 기록하고 있습니다',
@@ -24,17 +23,18 @@ export const tracking = {
   },
   summary: {
     title: '운행을 저장했습니다',
-    distance: '주행거리',
     duration: '운행 시간',
     odometer: '주행 후 계기판',
     purpose: '운행 목적',
-    purposePending:
-      '전송되면 같은 구간의 지난 운행 목적이 자동으로 적용됩니다. 지금 직접 골라도 됩니다.',
+    purposeHint:
+      '목적을 바꾸면 다음에 같은 구간을 운행할 때 자동으로 선택됩니다.',
+    offlineHint:
+      '연결되면 자동으로 전송됩니다. 목적을 고르지 않으면 같은 구간의 지난 목적이 적용됩니다.',
     signalGap:
       'GPS 신호가 끊긴 구간이 있습니다. 계기판 거리와 맞는지 확인해 주세요.',
     edit: '운행 수정',
   },
-  allow: '허용하기',
+  continue: '계속',
   openSettings: '설정 열기',
   recordInForeground: '앱을 켜 둔 채로 기록',
   issues: {
