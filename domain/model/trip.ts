@@ -51,3 +51,7 @@ export interface Trip {
 export function isLoggedTrip(trip: Pick<Trip, 'status' | 'deleted'>): boolean {
   return trip.status !== 'recording' && !trip.deleted;
 }
+
+export function mayKeepTrack(trip: Trip): boolean {
+  return trip.purpose !== 'personal' && !trip.deleted;
+}

@@ -27,6 +27,11 @@ export function assertValidTimes(
   }
 }
 
+/** Returns the lowest end reading that a user may enter: the start reading before it is capped. */
+export function getMinEndReadingKm(trip: Trip): number {
+  return trip.manualOdometerStartKm ?? getPreviousReadingKm(trip);
+}
+
 /** Checks the readings that a user has just entered. `trip` has its readings recomputed. */
 export function assertValidReadings(trip: Trip): void {
   if (trip.manualOdometerEndKm === null && getBaseDistanceKm(trip) === null) {
@@ -35,8 +40,7 @@ export function assertValidReadings(trip: Trip): void {
       'manualOdometerEndKm must not be null for a trip without a distance',
     );
   }
-  const odometerStartKm =
-    trip.manualOdometerStartKm ?? getPreviousReadingKm(trip);
+  const odometerStartKm = getMinEndReadingKm(trip);
   if (trip.odometerEndKm < odometerStartKm) {
     throw new ApiError(
       'odometerEndBelowStart',

@@ -1,7 +1,7 @@
-import type {Trip} from '@domain/model/trip';
+import {mayKeepTrack, type Trip} from '@domain/model/trip';
 import type {Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../database/database';
-import {mayKeepTrack, readChunkReferences} from './location/trackChunks';
+import {readChunkReferences} from './location/trackChunks';
 import {readChainTail, rewriteChainTail, type ChainTail} from './odometerChain';
 
 const CHAIN_INPUT_FIELDS = [

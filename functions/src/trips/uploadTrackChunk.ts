@@ -1,7 +1,8 @@
+import {mayKeepTrack} from '@domain/model/trip';
 import type {Handler} from '../callable/handler';
 import {runOperation} from '../callable/runOperation';
 import {readHasConsent} from './location/consent';
-import {mayKeepTrack, saveTrackChunk} from './location/trackChunks';
+import {saveTrackChunk} from './location/trackChunks';
 import {readOwnTrip} from './tripAccess';
 
 /** Points that may not be kept are acknowledged and discarded, so that they leave the phone's queue. */

@@ -16,10 +16,6 @@ const TRACK_TTL_MS = 90 * MS_PER_DAY;
 /** Identifies a track. Its chunks can arrive before the trip's document exists. */
 type TrackOwner = Pick<Trip, 'id' | 'companyId' | 'driverId'>;
 
-export function mayKeepTrack(trip: Trip): boolean {
-  return trip.purpose !== 'personal' && !trip.deleted;
-}
-
 function queryChunks(trip: TrackOwner): Query<TrackChunk> {
   return getCollection('trackChunks')
     .where('companyId', '==', trip.companyId)

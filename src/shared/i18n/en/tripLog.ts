@@ -13,6 +13,8 @@ export const tripLog = {
   notFound: 'Trip not found',
   notFoundMessage: 'It does not exist, or you do not have access to it.',
   openLog: 'Open trip log',
+  noVehicle: 'No vehicles yet',
+  noVehicleMessage: 'You can add trips once an admin has added a vehicle.',
   personalTrip: 'Personal trip',
   unlabeledTrip: 'No places entered',
   unlabeledEndpoint: 'Unnamed',
@@ -32,7 +34,7 @@ export const tripLog = {
     distanceKm: 'Distance',
   },
   columns: {
-    time: 'Date and time',
+    time: 'Time',
     endpoints: 'From → to',
     vehicleAndDriver: 'Vehicle · driver',
     odometer: 'Odometer (km)',
@@ -74,10 +76,16 @@ export const tripLog = {
     distanceHint: 'The readings follow from the trips before and after it.',
     currentOdometer: 'Current odometer: {{reading}}',
     vehicleHint: 'Readings that nobody typed will follow this vehicle.',
-    resetReadings: 'Use automatic readings',
     signalGap:
       'GPS was lost for part of this trip, so the distance may be too short. Check the odometer.',
     pending: 'Waiting to sync. The readings are provisional until then.',
+  },
+  reset: {
+    action: 'Use automatic readings',
+    title: 'Remove the typed readings?',
+    message:
+      'The readings become {{readings}} km and follow the previous trip again.',
+    confirm: 'Remove',
   },
   implausible: {
     title: 'Is this value correct?',
@@ -113,6 +121,8 @@ export const tripLog = {
   track: {
     title: 'Track',
     open: 'Show track',
+    start: 'Start',
+    end: 'End',
     empty: 'No track is stored',
     emptyMessage:
       'Tracks are kept for 90 days. None is stored for a personal trip, or while location sharing is off.',

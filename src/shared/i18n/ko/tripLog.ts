@@ -13,6 +13,8 @@ export const tripLog = {
   notFound: '운행을 찾을 수 없습니다',
   notFoundMessage: '없는 운행이거나 볼 수 있는 권한이 없습니다.',
   openLog: '운행 기록 보기',
+  noVehicle: '등록된 차량이 없습니다',
+  noVehicleMessage: '관리자가 차량을 등록하면 운행을 추가할 수 있습니다.',
   personalTrip: '개인 운행',
   unlabeledTrip: '장소 미입력',
   unlabeledEndpoint: '미입력',
@@ -32,7 +34,7 @@ export const tripLog = {
     distanceKm: '주행거리',
   },
   columns: {
-    time: '일시',
+    time: '시각',
     endpoints: '구간',
     vehicleAndDriver: '차량 · 기사',
     odometer: '계기판 (km)',
@@ -74,10 +76,16 @@ export const tripLog = {
     currentOdometer: '현재 계기판 {{reading}}',
     vehicleHint:
       '직접 입력하지 않은 계기판 값은 이 차량에 맞춰 다시 계산됩니다.',
-    resetReadings: '자동 계산 값으로 되돌리기',
     signalGap:
       'GPS가 끊긴 구간이 있어 거리가 실제보다 짧을 수 있습니다. 계기판을 확인해 주세요.',
     pending: '전송 대기 중입니다. 계기판 값은 전송 후 확정됩니다.',
+  },
+  reset: {
+    action: '자동 계산 값으로 되돌리기',
+    title: '직접 입력한 계기판 값을 지울까요?',
+    message:
+      '계기판이 {{readings}} km로 바뀌고, 앞 운행에 맞춰 자동으로 계산됩니다.',
+    confirm: '되돌리기',
   },
   implausible: {
     title: '입력한 값이 맞나요?',
@@ -113,6 +121,8 @@ export const tripLog = {
   track: {
     title: '이동 경로',
     open: '이동 경로 보기',
+    start: '출발',
+    end: '도착',
     empty: '저장된 경로가 없습니다',
     emptyMessage:
       '경로는 90일 동안 보관합니다. 개인 운행과 위치 공유를 끈 동안의 경로는 저장하지 않습니다.',

@@ -1,0 +1,95 @@
+import {useTripCommands} from '@/entities/trip/model/useTripCommands';
+import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
+import {formatKmValue} from '@/shared/i18n/formatters';
+import {useServices} from '@/shared/services/ServicesContext';
+import type {Trip} from '@domain/model/trip';
+import {parseNumber} from '@domain/text/normalizeText';
+import {findImplausibleChange} from '@domain/trips/plausibility';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  computeEndReadingKm,
+  createTripEditSchema,
+  toTripChanges,
+  toTripEditInput,
+  type TripEditValues,
+} from './tripEditForm';
+import type {TripFormInput} from './tripForm';
+import {
+  useConfirmedSubmission,
+  type ConfirmedSubmission,
+} from './useConfirmedSubmission';
+import {useReturnToLog} from './useReturnToLog';
+
+type TripEditForm = SchemaForm<TripFormInput, TripEditValues>;
+
+interface TripEditFormModel {
+  form: TripEditForm;
+  submission: ConfirmedSubmission;
+  returnToLog(): void;
+}
+
+/** Moves an end reading that nobody typed along with the start reading, as saving will. */
+function useAutomaticEndReading(form: TripEditForm, trip: Trip): void {
+  const hasTypedEnd = useRef(false);
+  const {watch, setValue} = form;
+
+  useEffect(() => {
+    const subscription = watch((values, {name, type}) => {
+      // A value that code sets has no event type.
+      if (type !== 'change') {
+        return;
+      }
+      hasTypedEnd.current ||= name === 'odometerEndKm';
+      if (name !== 'odometerStartKm' || hasTypedEnd.current) {
+        return;
+      }
+      const odometerStartKm = parseNumber(values.odometerStartKm ?? '');
+      if (!Number.isNaN(odometerStartKm)) {
+        const odometerEndKm = computeEndReadingKm(trip, odometerStartKm);
+        setValue('odometerEndKm', formatKmValue(odometerEndKm), {
+          shouldDirty: true,
+        });
+      }
+    });
+    return subscription.unsubscribe;
+  }, [watch, setValue, trip]);
+}
+
+export function useTripEditForm(trip: Trip): TripEditFormModel {
+  const {t} = useTranslation();
+  const {toasts} = useServices();
+  const {editTrip} = useTripCommands();
+  const returnToLog = useReturnToLog();
+  const form = useSchemaForm(createTripEditSchema(trip), toTripEditInput(trip));
+  const {reset} = form;
+  useAutomaticEndReading(form, trip);
+
+  // A sync or another user can change the trip meanwhile. Untouched fields follow it, so they are not saved as edits.
+  useEffect(() => {
+    reset(toTripEditInput(trip), {
+      keepDirtyValues: true,
+      keepDirty: true,
+      keepErrors: true,
+      keepIsSubmitted: true,
+    });
+  }, [reset, trip]);
+
+  const submission = useConfirmedSubmission(
+    form,
+    values => findImplausibleChange(trip, toTripChanges(trip, values)),
+    async values => {
+      const changes = toTripChanges(trip, values);
+      if (Object.keys(changes).length > 0) {
+        await editTrip(trip, changes);
+      }
+      toasts.showToast(t('common.saved'));
+    },
+  );
+
+  return {
+    form,
+    submission,
+    returnToLog: () => returnToLog(form.getValues('date')),
+  };
+}

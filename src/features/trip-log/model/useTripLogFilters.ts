@@ -1,0 +1,71 @@
+import {useMembers} from '@/entities/member/model/useMembers';
+import {useVehiclesIncludingDeleted} from '@/entities/vehicle/model/useVehicles';
+import {useMembership} from '@/shared/auth/useSession';
+import {useScreenParams} from '@/shared/navigation/useScreenParams';
+import type {Option} from '@/shared/ui/option';
+import {hasRole} from '@domain/model/member';
+import type {KstMonth} from '@domain/time/kst';
+import {useTranslation} from 'react-i18next';
+import {useCurrentMonth, useMonthParam} from './useMonthParam';
+
+/** A `value` of `null` selects all. */
+interface IdFilter {
+  options: Option<string | null>[];
+  value: string | null;
+  onChange(id: string | null): void;
+}
+
+export interface TripLogFilters {
+  month: {value: KstMonth; max: KstMonth; onChange(month: KstMonth): void};
+  vehicle: IdFilter;
+  /** `null` for a driver, who sees only their own trips. */
+  driver: IdFilter | null;
+  clear(): void;
+}
+
+function selectKnownId(
+  documents: readonly {id: string}[],
+  param: string | undefined,
+): string | null {
+  return documents.find(({id}) => id === param)?.id ?? null;
+}
+
+/** The filters are the screen's URL parameters. */
+export function useTripLogFilters(): TripLogFilters {
+  const {t} = useTranslation();
+  const {member} = useMembership();
+  const [params, setParams] = useScreenParams('TripLog');
+  const vehicles = useVehiclesIncludingDeleted().data ?? [];
+  const members = useMembers().data ?? [];
+
+  const driverFilter: IdFilter = {
+    options: [
+      {value: null, label: t('tripLog.allDrivers')},
+      ...members.map(({id, name}) => ({value: id, label: name})),
+    ],
+    value: selectKnownId(members, params?.driverId),
+    onChange: id => setParams({driverId: id ?? undefined}),
+  };
+
+  return {
+    month: {
+      value: useMonthParam(params?.month),
+      max: useCurrentMonth(),
+      onChange: month => setParams({month}),
+    },
+    vehicle: {
+      options: [
+        {value: null, label: t('tripLog.allVehicles')},
+        ...vehicles.map(({id, plate, model}) => ({
+          value: id,
+          label: plate,
+          description: model,
+        })),
+      ],
+      value: selectKnownId(vehicles, params?.vehicleId),
+      onChange: id => setParams({vehicleId: id ?? undefined}),
+    },
+    driver: hasRole(member, 'manager') ? driverFilter : null,
+    clear: () => setParams({vehicleId: undefined, driverId: undefined}),
+  };
+}

@@ -1,0 +1,43 @@
+import {useVehicles} from '@/entities/vehicle/model/useVehicles';
+import {useMembership} from '@/shared/auth/useSession';
+import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
+import {Button} from '@/shared/ui/Button';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {QueryView} from '@/shared/ui/QueryView';
+import {Screen} from '@/shared/ui/Screen';
+import {hasRole} from '@domain/model/member';
+import Car from 'lucide-react-native/icons/car';
+import {useTranslation} from 'react-i18next';
+import {TripCreateForm} from './form/TripCreateForm';
+
+function NoVehicleState(): React.JSX.Element {
+  const {t} = useTranslation();
+  const {member} = useMembership();
+  const openScreen = useOpenScreen();
+  return (
+    <EmptyState
+      icon={Car}
+      title={t('tripLog.noVehicle')}
+      message={t('tripLog.noVehicleMessage')}>
+      {hasRole(member, 'admin') && (
+        <Button
+          title={t('vehicles.add')}
+          onPress={() => openScreen('VehicleCreate')}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function TripCreateScreen(): React.JSX.Element {
+  const {t} = useTranslation();
+  const vehiclesQuery = useVehicles();
+  if (vehiclesQuery.data?.length) {
+    return <TripCreateForm vehicles={vehiclesQuery.data} />;
+  }
+  return (
+    <Screen title={t('tripLog.add')}>
+      <QueryView query={vehiclesQuery}>{() => <NoVehicleState />}</QueryView>
+    </Screen>
+  );
+}
