@@ -4,7 +4,7 @@ import {createFakePhoneAdapters} from '@dev/fakes/fakePhoneAdapters';
 import {createFakePlatformAdapters} from '@dev/fakes/fakePlatformAdapters';
 import {startNetworkProxy} from '@dev/fakes/networkProxy';
 import {TEST_PASSWORD} from '@dev/fixtures/testLogins';
-import {once} from 'es-toolkit';
+import {mapValues, noop, once} from 'es-toolkit';
 import {deleteApp} from 'firebase/app';
 import {
   getReactNativePersistence,
@@ -37,9 +37,24 @@ export async function createTestDevice({isPhone = true, language = 'en'} = {}) {
   };
 }
 
+/** Promise callbacks outlive `dispose`. A dead process must not reach storage, so its calls never settle. */
+function bindToProcess(storage, signal) {
+  return mapValues(
+    storage,
+    method =>
+      (...args) =>
+        signal.aborted ? new Promise(noop) : method(...args),
+  );
+}
+
 /** Starts an app process without screens on `device`, and signs in if `user` is given. `kill` is process death. */
 export async function startRuntime(device, user) {
-  const {platform, phone, network} = device;
+  const {phone, network} = device;
+  const processLifetime = new AbortController();
+  const platform = {
+    ...device.platform,
+    storage: bindToProcess(device.platform.storage, processLifetime.signal),
+  };
   const firebase = createEmulatorClient(
     network.ports,
     getReactNativePersistence(platform.storage),
@@ -52,6 +67,7 @@ export async function startRuntime(device, user) {
     phone,
   });
   const kill = once(async () => {
+    processLifetime.abort();
     runtime.dispose();
     await deleteApp(firebase.app);
   });

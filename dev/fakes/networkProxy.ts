@@ -6,7 +6,7 @@ import {
   type Server,
   type Socket,
 } from 'node:net';
-import {pipeline} from 'node:stream';
+import {pipeline, Transform} from 'node:stream';
 import type {ClientPorts} from '../emulators/createEmulatorClient';
 import {LOOPBACK_HOST} from '../emulators/ports';
 
@@ -14,6 +14,8 @@ import {LOOPBACK_HOST} from '../emulators/ports';
 export interface NetworkProxy {
   ports: ClientPorts;
   setIsBlocked(isBlocked: boolean): void;
+  /** A callable then runs, but its connection is reset in place of the response. */
+  setDropsResponses(dropsResponses: boolean): void;
   close(): void;
 }
 
@@ -23,6 +25,19 @@ export async function startNetworkProxy(
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   let isBlocked = false;
+  let dropsResponses = false;
+
+  function createResponseFilter(port: number): Transform {
+    return new Transform({
+      transform(chunk, _encoding, callback) {
+        const isDropped = dropsResponses && port === emulatorPorts.functions;
+        callback(
+          isDropped ? new Error('the response is dropped') : null,
+          chunk,
+        );
+      },
+    });
+  }
 
   async function forwardPort(port: number): Promise<number> {
     const server = createServer({noDelay: true}, socket => {
@@ -34,6 +49,7 @@ export async function startNetworkProxy(
       pipeline(
         socket,
         connect({port, host: LOOPBACK_HOST, noDelay: true}),
+        createResponseFilter(port),
         socket,
         () => sockets.delete(socket),
       );
@@ -57,6 +73,9 @@ export async function startNetworkProxy(
       functions: await forwardPort(emulatorPorts.functions),
     },
     setIsBlocked,
+    setDropsResponses(value) {
+      dropsResponses = value;
+    },
     close() {
       setIsBlocked(true);
       servers.forEach(server => server.close());

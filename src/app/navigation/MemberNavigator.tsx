@@ -1,3 +1,4 @@
+import {TripSheets} from '@/features/today/trip/TripSheets';
 import type {Membership} from '@/shared/auth/session';
 import {MembershipContext} from '@/shared/auth/useSession';
 import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
@@ -68,6 +69,7 @@ export function MemberNavigator({
               </Drawer.Screen>
             ))}
           </Drawer.Navigator>
+          {isPhone && <TripSheets />}
         </OverlayProvider>
       </SectionsContext>
     </MembershipContext>

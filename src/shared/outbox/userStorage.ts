@@ -15,6 +15,7 @@ export interface UserStorage {
   /** Stores all records or none. */
   writeRecords(records: UserRecords): Promise<void>;
   removeRecords(names: string[]): Promise<void>;
+  clear(): Promise<void>;
 }
 
 export function createUserStorage(
@@ -33,13 +34,17 @@ export function createUserStorage(
     });
   }
 
+  async function listKeys(namePrefix: string): Promise<string[]> {
+    return (await storage.getAllKeys()).filter(key =>
+      key.startsWith(toKey(namePrefix)),
+    );
+  }
+
   return {
     readRecords: namePrefix =>
       runStorageTask(async () => {
         const codec = await loadCodec();
-        const keys = (await storage.getAllKeys()).filter(key =>
-          key.startsWith(toKey(namePrefix)),
-        );
+        const keys = await listKeys(namePrefix);
         const values = await storage.getMany(keys);
         return keys.flatMap(key => {
           try {
@@ -63,5 +68,8 @@ export function createUserStorage(
 
     removeRecords: names =>
       runStorageTask(() => storage.removeMany(names.map(toKey))),
+
+    clear: () =>
+      runStorageTask(async () => storage.removeMany(await listKeys(''))),
   };
 }

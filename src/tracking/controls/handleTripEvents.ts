@@ -1,3 +1,4 @@
+import type {Session} from '@/shared/auth/session';
 import {getErrorMessage} from '@/shared/i18n/getErrorMessage';
 import {waitForState} from '@/shared/lib/waitForState';
 import type {Unsubscribe} from '@/shared/platform/adapters';
@@ -10,9 +11,16 @@ import type {StoreApi} from 'zustand/vanilla';
 import type {EndedTrip, RecordingState} from '../recording/recordingState';
 import type {TripControls} from './tripControls';
 
+function forbidsRecording(session: Session): boolean {
+  return (
+    'member' in session &&
+    !(session.member.active && session.member.locationConsent?.isGranted)
+  );
+}
+
 /** Connects Start and Stop to what happens outside the screens: notification actions, Settings and the session. */
 export function handleTripEvents(
-  {session, toasts, i18n}: Services,
+  {session, outbox, toasts, i18n}: Services,
   {appState, notifications}: PhoneAdapters,
   controls: TripControls,
   recordingStore: StoreApi<RecordingState>,
@@ -71,19 +79,22 @@ export function handleTripEvents(
     }
   }
 
+  function handleSession(currentSession: Session): void {
+    if (currentSession.status === 'signedOut') {
+      controls.setPrompt(null);
+    } else if (forbidsRecording(currentSession)) {
+      controls.requestStop().catch(showFailure);
+    }
+  }
+
   const subscriptions = [
     notifications.subscribeToActions(actionId =>
       runAction(actionId).catch(showFailure),
     ),
     appState.subscribe(retryStartAfterSettings),
-    session.addSignOutTask(controls.requestStop),
-    session.store.subscribe(({status}) => {
-      if (status === 'signedOut') {
-        controls.setPrompt(null);
-      } else if (status === 'deactivated') {
-        controls.requestStop().catch(showFailure);
-      }
-    }),
+    // What is not sent now waits for this user's next sign-in.
+    session.addSignOutTask(() => controls.requestStop().then(outbox.flush)),
+    session.store.subscribe(handleSession),
     recordingStore.subscribe(({lastEndedTrip}, previous) => {
       if (lastEndedTrip && lastEndedTrip !== previous.lastEndedTrip) {
         showEndedTrip(lastEndedTrip);

@@ -20,6 +20,7 @@ import {
 
 /** What Start or Stop needs to ask or show. The app displays it as a sheet over any screen. */
 export type TripPrompt =
+  | {type: 'consent'}
   | {type: 'vehicle'}
   | {type: 'permission'; issue: RecordingIssue; vehicle: Vehicle}
   | {type: 'otherPhone'; trip: Trip}
@@ -81,6 +82,9 @@ export function createTripControls(
       );
       if (!member || recording) {
         return setPrompt(null);
+      }
+      if (!member.locationConsent?.isGranted) {
+        return setPrompt({type: 'consent'});
       }
       const tripOfOtherPhone = await readTripOfOtherPhone(services, member);
       if (tripOfOtherPhone) {

@@ -1,4 +1,5 @@
 import {isOnline} from '@/shared/connection/connectionService';
+import {waitForState} from '@/shared/lib/waitForState';
 import type {ClockAdapter} from '@/shared/platform/phoneAdapters';
 import type {Services} from '@/shared/services/createServices';
 import {isEqual} from 'es-toolkit';
@@ -15,7 +16,7 @@ export interface RecordingService extends TripRecorder {
 }
 
 export function createRecordingService(
-  {firebase, outbox, connection, getUserStorage}: Services,
+  {firebase, session, outbox, connection, getUserStorage}: Services,
   clock: ClockAdapter,
   canUploadPoints: () => boolean,
 ): RecordingService {
@@ -27,6 +28,8 @@ export function createRecordingService(
       storage: createDraftStorage(getUserStorage(uid), outbox),
       clock,
       isOnline: () => isOnline(connection.store.getState()),
+      waitForMember: () =>
+        waitForState(session.store, state => 'user' in state),
       canUploadPoints,
       onChange(changes) {
         const state = {...store.getState(), ...changes};

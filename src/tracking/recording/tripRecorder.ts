@@ -29,6 +29,8 @@ interface RecorderDependencies {
   storage: DraftStorage;
   clock: ClockAdapter;
   isOnline(): boolean;
+  /** Resolves once `canUploadPoints` knows the member's choice. */
+  waitForMember(): Promise<unknown>;
   canUploadPoints(): boolean;
   onChange(changes: Partial<RecordingState>): void;
 }
@@ -46,6 +48,7 @@ export function createTripRecorder({
   storage,
   clock,
   isOnline,
+  waitForMember,
   canUploadPoints,
   onChange,
 }: RecorderDependencies): TripRecorder {
@@ -95,6 +98,7 @@ export function createTripRecorder({
   }
 
   const restoreTrip = memoizeUntilRejected(async () => {
+    await waitForMember();
     const {draft, lastVehicleId} = await storage.load();
     onChange({lastVehicleId});
     if (!draft || canResume(draft, clock.getTime())) {
@@ -129,7 +133,6 @@ export function createTripRecorder({
 
     stopTrip: () =>
       runExclusive(async () => {
-        await restoreTrip();
         if (currentDraft) {
           await endTrip(currentDraft, clock.getTime());
         }

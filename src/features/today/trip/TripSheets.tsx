@@ -1,6 +1,7 @@
 import {useAsyncAction} from '@/shared/lib/useAsyncAction';
 import {useTracking} from '@/tracking/TrackingContext';
 import {useStore} from 'zustand';
+import {ConsentSheet} from './ConsentSheet';
 import {OtherPhoneSheet} from './OtherPhoneSheet';
 import {PermissionSheet} from './PermissionSheet';
 import {TripSummarySheet} from './TripSummarySheet';
@@ -17,6 +18,8 @@ export function TripSheets(): React.JSX.Element | null {
     return null;
   }
   switch (prompt.type) {
+    case 'consent':
+      return <ConsentSheet onClose={closePrompt} />;
     case 'vehicle':
       return (
         <VehiclePickerSheet

@@ -1,5 +1,3 @@
-import {PurposeControl} from '@/entities/trip/ui/PurposeControl';
-import {useIsOnline} from '@/shared/connection/useIsOnline';
 import {formatKm, formatKmValue} from '@/shared/i18n/formatters';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
@@ -12,6 +10,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatDuration} from './formatDuration';
+import {TripPurposeField} from './TripPurposeField';
 import {useTripSummary} from './useTripSummary';
 
 interface TripSummarySheetProps {
@@ -28,7 +27,6 @@ export function TripSummarySheet({
     endedTrip,
     onClose,
   );
-  const isOnline = useIsOnline();
   const {plate, startedAt, endedAt, distanceKm, hasSignalGap} = endedTrip;
 
   return (
@@ -63,23 +61,9 @@ export function TripSummarySheet({
         </View>
       </View>
       {hasSignalGap && (
-        <Notice tone="warning" message={t('tracking.summary.signalGap')} />
+        <Notice tone="warning" message={t('tripLog.form.signalGap')} />
       )}
-      {trip && (
-        <View className="gap-2">
-          <Text className="text-sm font-medium">
-            {t('tracking.summary.purpose')}
-          </Text>
-          <PurposeControl value={trip.purpose} onChange={changePurpose} />
-          <Text className="text-xs text-foregroundMuted">
-            {t(
-              isOnline
-                ? 'tracking.summary.purposeHint'
-                : 'tracking.summary.offlineHint',
-            )}
-          </Text>
-        </View>
-      )}
+      {trip && <TripPurposeField trip={trip} onChange={changePurpose} />}
       <View className="flex-row gap-2">
         <Button
           title={t('tracking.summary.edit')}

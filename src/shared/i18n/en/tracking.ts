@@ -13,6 +13,12 @@ export const tracking = {
     empty:
       'There are no vehicles yet. You can record trips once an admin has added one.',
   },
+  consent: {
+    title: 'Recording needs your consent',
+    message:
+      'To record trips automatically, agree to location collection. Without it you can still enter trips by hand in the Trip log.',
+    confirm: 'Review',
+  },
   otherPhone: {
     notice: 'A trip is recording on another phone',
     action: 'Details',
@@ -25,13 +31,9 @@ export const tracking = {
     title: 'Trip saved',
     duration: 'Duration',
     odometer: 'Odometer after',
-    purpose: 'Purpose',
-    purposeHint:
-      'If you change it, your next trip between these places gets the same purpose.',
+    purposeHint: 'You can also change it later in the Trip log.',
     offlineHint:
       'The trip is sent once you are online. Unless you choose now, it gets the purpose you last set for this route.',
-    signalGap:
-      'The GPS signal was lost for part of this trip. Check the distance against the odometer.',
     edit: 'Edit trip',
   },
   continue: 'Continue',

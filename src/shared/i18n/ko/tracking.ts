@@ -13,6 +13,12 @@ export const tracking = {
     empty:
       '등록된 차량이 없습니다. 관리자가 차량을 등록하면 운행을 기록할 수 있습니다.',
   },
+  consent: {
+    title: '위치 수집 동의가 필요합니다',
+    message:
+      '운행을 자동으로 기록하려면 위치 수집에 동의해 주세요. 동의하지 않아도 운행 기록에서 직접 입력할 수 있습니다.',
+    confirm: '내용 보기',
+  },
   otherPhone: {
     notice: '다른 휴대폰에서 운행을 기록하고 있습니다',
     action: '자세히',
@@ -25,13 +31,9 @@ export const tracking = {
     title: '운행을 저장했습니다',
     duration: '운행 시간',
     odometer: '주행 후 계기판',
-    purpose: '운행 목적',
-    purposeHint:
-      '목적을 바꾸면 다음에 같은 구간을 운행할 때 자동으로 선택됩니다.',
+    purposeHint: '나중에 운행 기록에서도 바꿀 수 있습니다.',
     offlineHint:
       '연결되면 자동으로 전송됩니다. 목적을 고르지 않으면 같은 구간의 지난 목적이 적용됩니다.',
-    signalGap:
-      'GPS 신호가 끊긴 구간이 있습니다. 계기판 거리와 맞는지 확인해 주세요.',
     edit: '운행 수정',
   },
   continue: '계속',

@@ -1,0 +1,119 @@
+import {buildTrip} from '@dev/fixtures/builders';
+import {readStoredDocument, saveDocuments} from '@tests/support/database';
+import {
+  setUpRecorder,
+  startRecorder,
+  waitForSync,
+} from '@tests/support/recording';
+import {waitUntil} from '@tests/support/waitUntil';
+
+let device, app, trip, missingTrip;
+
+beforeEach(async () => {
+  const {company, driver, vehicle, ...context} = await setUpRecorder();
+  ({device, app} = context);
+  const tripFields = {
+    companyId: company.id,
+    driverId: driver.id,
+    vehicleId: vehicle.id,
+  };
+  trip = buildTrip(tripFields);
+  missingTrip = buildTrip(tripFields);
+  await saveDocuments('trips', [trip]);
+});
+
+const getState = () => app.services.outbox.store.getState();
+
+function enqueueNote({id: tripId}, note) {
+  return app.services.outbox.enqueue({
+    name: 'editTrip',
+    payload: {tripId, changes: {note}},
+    orderingKey: `trip/${tripId}`,
+    label: 'Trip',
+  });
+}
+
+function waitForNote({id}, note) {
+  return waitUntil(async () =>
+    expect(await readStoredDocument('trips', id)).toMatchObject({note}),
+  );
+}
+
+it('prefixes operationId with the device id', async () => {
+  await enqueueNote(trip, 'first');
+
+  expect(getState().pendingOperations[0].operationId).toMatch(
+    new RegExp(`^${device.platform.device.getDeviceId()}-`),
+  );
+});
+
+it('keeps the order of operations across a restart', async () => {
+  device.setAirplaneMode(true);
+  await enqueueNote(trip, 'first');
+  await enqueueNote(trip, 'second');
+  await app.kill();
+  app = await startRecorder(device);
+  await enqueueNote(trip, 'third');
+
+  device.setAirplaneMode(false);
+  await waitForSync(app);
+
+  await waitForNote(trip, 'third');
+});
+
+it('keeps an acknowledged operation among pendingOperations', async () => {
+  await enqueueNote(trip, 'first');
+  await waitForSync(app);
+
+  expect(getState().pendingOperations).toMatchObject([{isAcknowledged: true}]);
+});
+
+it('shows nothing as pending if storage fails', async () => {
+  device.platform.storage.setIsFull(true);
+
+  await expect(enqueueNote(trip, 'first')).rejects.toThrow('disk is full');
+  expect(getState().pendingOperations).toEqual([]);
+});
+
+describe('a refused operation', () => {
+  beforeEach(async () => {
+    await enqueueNote(missingTrip, 'refused');
+    await waitUntil(() =>
+      expect(getState().queuedOperations[0].refusal).not.toBeNull(),
+    );
+  });
+
+  it('is not shown as applied', () => {
+    expect(getState().pendingOperations).toEqual([]);
+  });
+
+  it('keeps its reason after an offline restart', async () => {
+    await app.kill();
+    device.setAirplaneMode(true);
+    app = await startRecorder(device);
+
+    expect(getState().queuedOperations).toMatchObject([
+      {refusal: {errorCode: 'notFound'}},
+    ]);
+  });
+
+  it('blocks no other trip', async () => {
+    await enqueueNote(trip, 'accepted');
+
+    await waitForNote(trip, 'accepted');
+  });
+
+  it('is retried until the server accepts it', async () => {
+    await saveDocuments('trips', [missingTrip]);
+
+    await waitForNote(missingTrip, 'refused');
+  });
+
+  it('stays discarded after a restart', async () => {
+    await app.services.outbox.discard(getState().queuedOperations[0]);
+    await app.kill();
+    app = await startRecorder(device);
+
+    expect(getState().queuedOperations).toEqual([]);
+  });
+});
