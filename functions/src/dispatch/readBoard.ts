@@ -1,0 +1,116 @@
+import {
+  attachStops,
+  type RouteWithStops,
+} from '@domain/deliveries/routeWithStops';
+import type {BoardState} from '@domain/dispatch/board/boardState';
+import {getDraftId} from '@domain/dispatch/board/draftRoute';
+import type {DocumentsByCollection} from '@domain/model/collections';
+import type {DispatchDay} from '@domain/model/dispatchDay';
+import type {Order} from '@domain/model/order';
+import {getPublishedRouteId} from '@domain/model/route';
+import {compact, uniq} from 'es-toolkit';
+import {
+  getFirestore,
+  type DocumentSnapshot,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import {getCollection, readDocuments} from '../database/database';
+import {findRoute} from '../routes/readPublishedRoute';
+
+function filterByDay<TDocument>(
+  query: Query<TDocument>,
+  day: DispatchDay,
+): Query<TDocument> {
+  return query
+    .where('companyId', '==', day.companyId)
+    .where('serviceDate', '==', day.serviceDate);
+}
+
+export function queryDayOrders(day: DispatchDay): Query<Order> {
+  return filterByDay(getCollection('orders'), day).where(
+    'deleted',
+    '==',
+    false,
+  );
+}
+
+/** Omits an id that does not exist in the company. */
+export async function readDocumentsByIds<
+  TName extends 'members' | 'orders' | 'routeStops',
+>(
+  collectionName: TName,
+  companyId: string,
+  ids: readonly string[],
+  transaction?: Transaction,
+): Promise<DocumentsByCollection[TName][]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const collection = getCollection(collectionName);
+  const references = uniq(ids).map(id => collection.doc(id));
+  // Firestore.getAll applies the converter, but its declaration drops the document type.
+  const snapshots = (await (transaction ?? getFirestore()).getAll(
+    ...references,
+  )) as DocumentSnapshot<DocumentsByCollection[TName]>[];
+  return snapshots.flatMap(snapshot => {
+    const document = snapshot.data();
+    return document?.companyId === companyId ? [document] : [];
+  });
+}
+
+export async function readDayRoutes(
+  day: DispatchDay,
+  {isDraft}: {isDraft: boolean},
+): Promise<RouteWithStops[]> {
+  const readAll = <TDocument>(query: Query<TDocument>): Promise<TDocument[]> =>
+    readDocuments(filterByDay(query, day).where('isDraft', '==', isDraft));
+  const [routes, stops] = await Promise.all([
+    readAll(getCollection('routes')),
+    readAll(getCollection('routeStops')),
+  ]);
+  return attachStops(routes, stops);
+}
+
+/** Omits a route that does not exist in the company. */
+async function findRoutes(
+  {companyId}: DispatchDay,
+  routeIds: readonly string[],
+  transaction?: Transaction,
+): Promise<RouteWithStops[]> {
+  const routes = await Promise.all(
+    uniq(routeIds).map(id => findRoute(id, transaction)),
+  );
+  return compact(routes).filter(route => route.companyId === companyId);
+}
+
+export function readPublishedRoutes(
+  day: DispatchDay,
+  driverIds: readonly string[],
+  transaction?: Transaction,
+): Promise<RouteWithStops[]> {
+  const routeIds = driverIds.map(id =>
+    getPublishedRouteId(id, day.serviceDate),
+  );
+  return findRoutes(day, routeIds, transaction);
+}
+
+export function readDraftRoutes(
+  day: DispatchDay,
+  driverIds: readonly string[],
+): Promise<RouteWithStops[]> {
+  const routeIds = driverIds.map(id => getDraftId(id, day.serviceDate));
+  return findRoutes(day, routeIds);
+}
+
+/** Reads only the routes of `driverIds`, so that the cost of an edit does not grow with the company. */
+export async function readDriversState(
+  day: DispatchDay,
+  driverIds: readonly string[],
+): Promise<BoardState> {
+  const [publishedRoutes, draftRoutes] = await Promise.all([
+    readPublishedRoutes(day, driverIds),
+    readDraftRoutes(day, driverIds),
+  ]);
+  return {day, publishedRoutes, draftRoutes};
+}
