@@ -1,5 +1,10 @@
+import {formatKm} from '@/shared/i18n/formatters';
 import type {Palette} from '@/shared/theme/palette';
 import {getRouteColor} from '@/shared/theme/routeColors';
+import {isPending} from '@domain/deliveries/progress';
+import {SERVICE_MS} from '@domain/dispatch/schedule';
+import {toKstTime} from '@domain/time/kst';
+import {compact} from 'es-toolkit';
 import type {TFunction} from 'i18next';
 import type {BoardColumn} from './boardColumn';
 
@@ -12,4 +17,19 @@ export function getColumnName(t: TFunction, column: BoardColumn): string {
 
 export function getColumnColor(colors: Palette, {driver}: BoardColumn): string {
   return driver ? getRouteColor(driver.colorIndex) : colors.neutralSolid;
+}
+
+/** Returns the stop count, the distance and the time at which the last stop is done. */
+export function formatColumnFigures(t: TFunction, column: BoardColumn): string {
+  const {route, stops, driverId} = column;
+  const lastEta = stops.filter(isPending).at(-1)?.eta;
+  const figures = compact([
+    t(driverId ? 'dispatch.stopCount' : 'dispatch.orderCount', {
+      count: stops.length,
+    }),
+    route && formatKm(route.totalKm),
+    lastEta &&
+      t('dispatch.route.endTime', {time: toKstTime(lastEta + SERVICE_MS)}),
+  ]);
+  return figures.join(' · ');
 }

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import type {BoardColumn} from '../../model/boardColumn';
 import {useIsDropTarget} from '../../model/drag/dragController';
-import {getColumnName} from '../../model/columnAppearance';
+import {formatColumnFigures, getColumnName} from '../../model/columnAppearance';
 import type {BoardProps} from '../../model/useBoard';
 import {ColumnAvatar} from './ColumnAvatar';
 import {ColumnScroller} from './ColumnScroller';
@@ -27,12 +27,14 @@ function ColumnTab({
   const {t} = useTranslation();
   const isDropTarget = useIsDropTarget(column.driverId);
   const isListed = column === board.listedColumn;
+  const name = getColumnName(t, column);
   const count = column.stops.length;
 
   return (
     <Pressable
       role="radio"
       aria-checked={isListed}
+      aria-label={`${name}, ${formatColumnFigures(t, column)}`}
       onPress={() => board.toggleColumn(column)}
       className={cn(
         'grow items-center justify-center rounded-2xl border border-solid border-outline bg-card px-1 py-2 active:opacity-70',
@@ -44,7 +46,7 @@ function ColumnTab({
         <LateCount column={column} />
       </View>
       <Text numberOfLines={1} className="mt-0.5 text-sm font-bold">
-        {getColumnName(t, column)}
+        {name}
       </Text>
       <Text numberOfLines={1} className="text-xs text-foregroundMuted">
         {column.route

@@ -1,12 +1,8 @@
-import {formatKm} from '@/shared/i18n/formatters';
 import type {Tone} from '@/shared/theme/tones';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Tag} from '@/shared/ui/Tag';
 import {Text} from '@/shared/ui/Text';
 import {isPending} from '@domain/deliveries/progress';
-import {SERVICE_MS} from '@domain/dispatch/schedule';
-import {toKstTime} from '@domain/time/kst';
-import {compact} from 'es-toolkit';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import {useTranslation} from 'react-i18next';
 import {
@@ -14,7 +10,7 @@ import {
   type BoardColumn,
   type ColumnStatus,
 } from '../../model/boardColumn';
-import {getColumnName} from '../../model/columnAppearance';
+import {formatColumnFigures, getColumnName} from '../../model/columnAppearance';
 import type {BoardProps} from '../../model/useBoard';
 
 const STATUS_TONES: Record<ColumnStatus, Tone> = {
@@ -30,22 +26,11 @@ interface ColumnProps {
   column: BoardColumn;
 }
 
-/** Shows the stop count, the distance and the time at which the last stop is done. */
 export function RouteFigures({column}: ColumnProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {route, stops, driverId} = column;
-  const lastEta = stops.filter(isPending).at(-1)?.eta;
-  const figures = compact([
-    t(driverId ? 'dispatch.stopCount' : 'dispatch.orderCount', {
-      count: stops.length,
-    }),
-    route && formatKm(route.totalKm),
-    lastEta &&
-      t('dispatch.route.endTime', {time: toKstTime(lastEta + SERVICE_MS)}),
-  ]);
   return (
     <Text className="shrink text-xs text-foregroundMuted">
-      {figures.join(' · ')}
+      {formatColumnFigures(t, column)}
     </Text>
   );
 }

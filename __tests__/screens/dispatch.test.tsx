@@ -1,0 +1,160 @@
+import {act, waitFor, within} from '@testing-library/react-native';
+import {updateStoredDocument} from '@tests/support/database';
+import {launchApp} from '@tests/support/launchApp';
+import {getMapScene, pressMapStop} from '@tests/support/map';
+import {createDraftBoard, createTestBoard} from '@tests/support/testBoard';
+
+async function openBoard(board) {
+  const app = await launchApp({user: board.admin});
+  await app.press('Next day');
+  return app;
+}
+
+/** Waits until the listed route has `expectedRows`, each its seq and label. */
+function expectRows(app, expectedRows) {
+  const readRow = row =>
+    within(row)
+      .getAllByText(/./)
+      .slice(0, 2)
+      .flatMap(text => text.children)
+      .join(' ');
+  return waitFor(() =>
+    expect(app.queryAllByTestId('stop-row').map(readRow)).toEqual(expectedRows),
+  );
+}
+
+describe('before dispatch', () => {
+  it('offers to add orders on a date without any', async () => {
+    const app = await openBoard(await createTestBoard());
+
+    expect(await app.findByText('No orders to dispatch')).toBeOnTheScreen();
+  });
+
+  it('shows "No active drivers" and disables Auto dispatch without drivers', async () => {
+    const board = await createTestBoard({driverCount: 0});
+    await board.addOrder('A');
+    const app = await openBoard(board);
+
+    expect(await app.findByText('No active drivers')).toBeOnTheScreen();
+    expect(app.getByRole('button', {name: 'Auto dispatch'})).toBeDisabled();
+  });
+
+  it('dispatches with a switch and a departure time that were set just before', async () => {
+    const board = await createTestBoard();
+    await board.addOrder('A', {northM: 5001});
+    await board.addOrder('B', {northM: 10001});
+    const app = await openBoard(board);
+
+    await app.press('김도윤 is working', 'switch');
+    await app.fill('Departure time', '07:30');
+    await app.press('Auto dispatch');
+
+    expect(
+      await app.findByText('2 stops · 10.0 km · ends 08:04'),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks a stop whose ETA is after its time window', async () => {
+    const board = await createTestBoard({driverCount: 1});
+    await board.addOrder('A', {northM: 4999, windowEnd: '09:00'});
+    const app = await openBoard(board);
+
+    await app.press('Auto dispatch');
+    await app.press(/Late/);
+
+    expect(await app.findByText('12 min late')).toBeOnTheScreen();
+  });
+});
+
+describe('with a draft', () => {
+  let board, app;
+
+  beforeEach(async () => {
+    board = await createDraftBoard();
+    app = await openBoard(board);
+    await app.findByText('E1');
+  });
+
+  it('highlights the selected route on the map and dims the other', async () => {
+    await app.press(/박서준/, 'radio');
+
+    expect(getMapScene(app).polylines.map(({emphasis}) => emphasis)).toEqual([
+      'dimmed',
+      'highlighted',
+    ]);
+  });
+
+  it('moves a stop with "Move to driver" and moves it back with Undo', async () => {
+    await app.press(/E1/);
+    await app.press('Move to driver');
+    await app.press(/박서준/, 'radio');
+    await expectRows(app, ['1 E2', '2 E3']);
+
+    await app.press('Undo');
+
+    await expectRows(app, ['1 E1', '2 E2', '3 E3']);
+  });
+
+  it('reorders a stop that is opened from the map', async () => {
+    await pressMapStop(app, 'W2');
+    await app.press('Earlier');
+
+    expect(await app.findByText('박서준 · stop 1')).toBeOnTheScreen();
+  });
+
+  it('discards the draft after a confirmation', async () => {
+    await app.press('Discard draft');
+    await app.press('Discard');
+
+    await app.findByText('Draft discarded');
+    await expectRows(app, []);
+  });
+
+  it('gives the reason as soon as the draft is out of date', async () => {
+    await updateStoredDocument('orders', board.orders.E2.id, {
+      windowEnd: '12:00',
+    });
+
+    expect(
+      await app.findByText(/“E2” was edited after this draft/),
+    ).toBeOnTheScreen();
+  });
+
+  it('restores the stop and gives the reason when a move is refused', async () => {
+    await updateStoredDocument('orders', board.orders.E1.id, {deleted: true});
+
+    await app.press(/E1/);
+    await app.press('Move to driver');
+    await app.press(/박서준/, 'radio');
+
+    await app.findByText(/This stop was completed or changed/);
+    await expectRows(app, ['1 E1', '2 E2', '3 E3']);
+  });
+
+  it('keeps the routes and disables Publish while offline', async () => {
+    await act(() => app.device.setAirplaneMode(true));
+
+    await app.findByText('Offline – showing last data');
+    expect(app.getByText('E1')).toBeOnTheScreen();
+    expect(app.getByRole('button', {name: 'Publish'})).toBeDisabled();
+  });
+});
+
+it("moves a driver's remaining stops after Publish and leaves the delivered one", async () => {
+  const board = await createDraftBoard();
+  await board.call('publishDraft');
+  await board.reportResult(board.orders.W1);
+  const app = await openBoard(board);
+
+  await app.press(/박서준/, 'radio');
+  await app.press('Move the remaining stops of 박서준');
+  await app.press(/김도윤/, 'radio');
+  await app.findByText('Drivers get these changes when you publish');
+  await app.press('Publish');
+  await app.findByText('Routes published and drivers notified');
+
+  expect(await board.readPublishedLabels()).toEqual([
+    ['E1', 'E2', 'E3', 'W2'],
+    ['W1'],
+  ]);
+});
