@@ -17,7 +17,9 @@ import {
 const MAX_FAIL_REASON_LENGTH = 200;
 const MAX_KEY_COUNT = 1000;
 
-export const failReasonField = createTextField(MAX_FAIL_REASON_LENGTH);
+export const failureSchema = object({
+  failReason: createTextField(MAX_FAIL_REASON_LENGTH),
+});
 
 /** An operation on the caller's own route of `serviceDate`. */
 const routeOperationSchema = operationSchema.shape({serviceDate: dateField});

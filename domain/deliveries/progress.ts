@@ -1,5 +1,6 @@
 import {computeLatenessMs} from '../dispatch/schedule';
 import type {RouteStop, StopStatus} from '../model/route';
+import type {RouteWithStops} from './routeWithStops';
 
 export interface Progress {
   deliveredCount: number;
@@ -17,6 +18,10 @@ export function isLate(stop: RouteStop): boolean {
   return (
     isPending(stop) && computeLatenessMs(stop, stop.serviceDate, stop.eta) > 0
   );
+}
+
+export function countPendingStops(routes: readonly RouteWithStops[]): number {
+  return routes.flatMap(route => route.stops).filter(isPending).length;
 }
 
 export function computeProgress(stops: readonly RouteStop[]): Progress {

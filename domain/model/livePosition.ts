@@ -14,9 +14,9 @@ export interface EncryptedLivePosition {
   expiresAt: EpochMs;
 }
 
+/** What a driver's phone shares. */
 export interface LivePosition extends Position {
-  driverId: string;
   routeId: string | null;
+  /** The `seq` of the next pending stop. */
   currentSeq: number | null;
-  updatedAt: EpochMs;
 }

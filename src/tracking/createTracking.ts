@@ -1,3 +1,7 @@
+import {
+  createDriverRoutes,
+  type DriverRoutes,
+} from '@/entities/route/model/driverRoutes';
 import type {
   ClockAdapter,
   PhoneAdapters,
@@ -16,6 +20,11 @@ import {
 } from './permissions/permissionService';
 import {createRecordingService} from './recording/recordingService';
 import type {RecordingState} from './recording/recordingState';
+import {
+  createLocationSharing,
+  type LocationSharing,
+} from './sharing/locationSharing';
+import {watchRouteNotifications} from './sharing/watchRouteNotifications';
 import {runBackgroundTracking} from './statusBar/runBackgroundTracking';
 import {showTripAlerts} from './statusBar/showTripAlerts';
 
@@ -24,6 +33,8 @@ export interface TrackingServices {
   location: LocationWatcher;
   recordingStore: StoreApi<RecordingState>;
   controls: TripControls;
+  driverRoutes: DriverRoutes;
+  sharing: LocationSharing;
 }
 
 /** Trip recording and location sharing. They run whether or not a screen is mounted. */
@@ -41,7 +52,8 @@ export function createTracking(
     return (
       session.status === 'active' &&
       session.member.locationConsent?.isGranted === true &&
-      !session.member.sharingPaused
+      !session.member.sharingPaused &&
+      !sharing.store.getState().isPaused
     );
   }
 
@@ -53,11 +65,21 @@ export function createTracking(
   );
   const location = createLocationWatcher(phone, permissions, recorder.addFix);
   const controls = createTripControls(services, phone, recorder, permissions);
+  const driverRoutes = createDriverRoutes(services);
+  const sharing = createLocationSharing({
+    services,
+    phone,
+    location,
+    recordingStore: recorder.store,
+    driverRoutes,
+  });
   const tracking = {
     permissions,
     location,
     recordingStore: recorder.store,
     controls,
+    driverRoutes,
+    sharing,
   };
 
   const disposers = [
@@ -65,6 +87,9 @@ export function createTracking(
     handleTripEvents(services, phone, controls, recorder.store),
     runBackgroundTracking(services, phone, tracking),
     showTripAlerts(services.i18n, phone.notifications, tracking),
+    watchRouteNotifications(services, phone),
+    sharing.dispose,
+    driverRoutes.dispose,
     location.dispose,
     recorder.dispose,
     permissions.dispose,

@@ -1,5 +1,6 @@
 import type {Section} from '@/shared/navigation/section';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import {FinishDayDrawerItem, StopsLeftBadge} from './ui/DrawerParts';
 import {TodayScreen} from './ui/TodayScreen';
 
 export const todaySection: Section = {
@@ -9,4 +10,6 @@ export const todaySection: Section = {
   minimumRole: 'driver',
   requiresPhone: true,
   screens: [{name: 'Today', path: 'today', component: TodayScreen}],
+  DrawerBadge: StopsLeftBadge,
+  DrawerFooter: FinishDayDrawerItem,
 };

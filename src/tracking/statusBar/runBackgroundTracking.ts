@@ -20,7 +20,7 @@ interface DisplayedStatus {
 export function runBackgroundTracking(
   {session, outbox, i18n}: Services,
   {appState, notifications}: PhoneAdapters,
-  {recordingStore, permissions, location}: TrackingServices,
+  {recordingStore, permissions, location, sharing}: TrackingServices,
 ): Unsubscribe {
   // An update that overtook the removal would start the service again.
   const runExclusive = pLimit(1);
@@ -44,7 +44,7 @@ export function runBackgroundTracking(
     return isForegroundService || showsControl
       ? buildStatusNotification(i18n.t, {
           recording: recordingStore.getState().recording,
-          isSharing: isTracking,
+          isSharing: sharing.store.getState().isSharing,
           permissions: states,
           isForegroundService,
         })
@@ -73,7 +73,7 @@ export function runBackgroundTracking(
   /** Without the service, Android suspends JavaScript before the last requests are sent. */
   async function runFinalSync(): Promise<void> {
     finalSyncCount++;
-    await Promise.allSettled([outbox.flush()]);
+    await Promise.allSettled([outbox.flush(), sharing.flush()]);
     finalSyncCount--;
     update();
   }
@@ -83,7 +83,9 @@ export function runBackgroundTracking(
       return;
     }
     const wasTracking = isTracking;
-    isTracking = recordingStore.getState().recording !== null;
+    isTracking =
+      recordingStore.getState().recording !== null ||
+      sharing.store.getState().isSharing;
     location.setIsEnabled(isTracking);
     if (wasTracking && !isTracking) {
       void runFinalSync();
@@ -94,6 +96,7 @@ export function runBackgroundTracking(
   let isDisposed = false;
   const subscriptions = [
     recordingStore,
+    sharing.store,
     permissions.store,
     session.store,
     appState,

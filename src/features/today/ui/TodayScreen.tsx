@@ -1,46 +1,31 @@
-import {useMembership} from '@/shared/auth/useSession';
-import {useToday} from '@/shared/lib/useNow';
-import {useLiveQuery} from '@/shared/query/useLiveQuery';
-import {Card} from '@/shared/ui/Card';
-import {EmptyState} from '@/shared/ui/EmptyState';
-import {QueryList} from '@/shared/ui/QueryList';
+import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
-import {Text} from '@/shared/ui/Text';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDriverDay} from '../model/useDriverDay';
+import {TripBar} from '../trip/TripBar';
+import {NoRoute} from './NoRoute';
+import {RouteView} from './RouteView';
+import {SharingBadge} from './SharingBadge';
 
 export function TodayScreen(): React.JSX.Element {
   const {t} = useTranslation();
-  const {member} = useMembership();
-  const stopsQuery = useLiveQuery({
-    collection: 'routeStops',
-    filters: [
-      ['companyId', '==', member.companyId],
-      ['driverId', '==', member.id],
-      ['isDraft', '==', false],
-      ['serviceDate', '==', useToday()],
-    ],
-    orderBy: ['seq', 'asc'],
-  });
+  const dayQuery = useDriverDay();
 
   return (
-    <Screen title={t('navigation.sections.today')}>
-      <QueryList
-        query={stopsQuery}
-        emptyState={
-          <EmptyState
-            icon={MapPinned}
-            title={t('today.empty.title')}
-            message={t('today.empty.message')}
-          />
-        }
-        renderItem={stop => (
-          <Card>
-            <Text className="font-bold">{stop.label}</Text>
-            <Text className="text-sm text-foregroundMuted">{stop.address}</Text>
-          </Card>
-        )}
-      />
+    <Screen title={t('navigation.sections.today')} actions={<SharingBadge />}>
+      <View className="flex-1 overflow-hidden">
+        <QueryView query={dayQuery}>
+          {({currentRoutes, upcomingRoute}) =>
+            currentRoutes.length > 0 ? (
+              <RouteView routes={currentRoutes} />
+            ) : (
+              <NoRoute upcomingRoute={upcomingRoute} />
+            )
+          }
+        </QueryView>
+      </View>
+      <TripBar />
     </Screen>
   );
 }

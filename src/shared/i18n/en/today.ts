@@ -12,13 +12,7 @@ export const today = {
   stopsLeft_one: '{{count}} left',
   stopsLeft_other: '{{count}} left',
   completedStops: 'Completed stops',
-  map: {
-    title: 'Map of your route',
-    expand: 'Expand map',
-    collapse: 'Collapse map',
-  },
   stop: {
-    seq: 'Stop {{seq}}',
     navigate: 'Navigate',
     delivered: 'Delivered',
     failed: 'Failed',
@@ -27,8 +21,8 @@ export const today = {
     copyAddress: 'Copy address',
     addressCopied: 'Address copied',
     callUnavailable: 'This device cannot call {{phoneNumber}}.',
-    showDetails: 'Details of {{label}}',
     eta: 'ETA {{time}}',
+    late: 'Late',
     lateEta: 'Late · ETA {{time}}',
     windowFrom: 'From {{time}}',
     windowUntil: 'By {{time}}',
@@ -64,8 +58,7 @@ export const today = {
     unavailable: 'Could not open {{app}}. Install it or choose another app.',
   },
   summary: {
-    allDone: 'All stops are done',
-    finished: 'Your day is finished',
+    title: 'Your deliveries are finished',
     thanks: 'Good work today.',
     workTime: 'Time',
   },
@@ -82,7 +75,6 @@ export const today = {
     done: 'Day finished',
   },
   sharing: {
-    title: 'Location sharing',
     statuses: {
       sharing: 'Sharing location',
       paused: 'Sharing paused',
@@ -111,8 +103,8 @@ export const today = {
     channel: 'Routes',
     routePublished: 'You have a new route',
     routeChanged: 'Your route has changed',
-    body_one: '{{date}} · {{count}} stop',
-    body_other: '{{date}} · {{count}} stops',
+    body_one: '{{date}} · {{count}} stop to deliver',
+    body_other: '{{date}} · {{count}} stops to deliver',
   },
 };
 

@@ -12,13 +12,7 @@ export const today = {
   stopsLeft_one: '{{count}}곳 남음',
   stopsLeft_other: '{{count}}곳 남음',
   completedStops: '처리한 배송지',
-  map: {
-    title: '내 배송 경로 지도',
-    expand: '지도 크게 보기',
-    collapse: '지도 작게 보기',
-  },
   stop: {
-    seq: '{{seq}}번 배송지',
     navigate: '길안내',
     delivered: '배송 완료',
     failed: '실패',
@@ -27,8 +21,8 @@ export const today = {
     copyAddress: '주소 복사',
     addressCopied: '주소를 복사했습니다',
     callUnavailable: '이 기기에서는 {{phoneNumber}} 번호로 전화할 수 없습니다.',
-    showDetails: '{{label}} 상세 보기',
     eta: '도착 예정 {{time}}',
+    late: '지연 예상',
     lateEta: '지연 · 도착 예정 {{time}}',
     windowFrom: '{{time}} 이후',
     windowUntil: '{{time}}까지',
@@ -65,8 +59,7 @@ export const today = {
       '{{app}} 앱을 열지 못했습니다. 설치하거나 다른 앱을 선택해 주세요.',
   },
   summary: {
-    allDone: '배송을 모두 마쳤습니다',
-    finished: '오늘 업무를 마쳤습니다',
+    title: '오늘 배송을 마쳤습니다',
     thanks: '오늘도 수고하셨습니다.',
     workTime: '배송 시간',
   },
@@ -83,7 +76,6 @@ export const today = {
     done: '업무를 마쳤습니다',
   },
   sharing: {
-    title: '위치 공유',
     statuses: {
       sharing: '위치 공유 중',
       paused: '공유 일시 중지',
@@ -111,8 +103,8 @@ export const today = {
     channel: '배차 알림',
     routePublished: '새 배송 경로가 도착했습니다',
     routeChanged: '배송 경로가 변경되었습니다',
-    body_one: '{{date}} · {{count}}곳',
-    body_other: '{{date}} · {{count}}곳',
+    body_one: '{{date}} · 남은 배송지 {{count}}곳',
+    body_other: '{{date}} · 남은 배송지 {{count}}곳',
   },
 };
 

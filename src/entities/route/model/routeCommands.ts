@@ -1,0 +1,58 @@
+import {createFormatters} from '@/shared/i18n/formatters';
+import type {Services} from '@/shared/services/createServices';
+import type {StopReport} from '@domain/deliveries/stopResult';
+import type {Route, RouteStop} from '@domain/model/route';
+
+export function getOrderingKey(stop: RouteStop): string {
+  return `order/${stop.orderId}`;
+}
+
+export function reportStopResult(
+  {outbox}: Services,
+  stop: RouteStop,
+  {status, failReason}: StopReport,
+): Promise<void> {
+  const {orderId, serviceDate, lat, lng} = stop;
+  return outbox.enqueue({
+    name: 'setStopResult',
+    payload: {
+      orderId,
+      serviceDate,
+      status,
+      failReason,
+      stopPosition: {lat, lng},
+    },
+    orderingKey: getOrderingKey(stop),
+    label: stop.label,
+  });
+}
+
+/**
+ * A result that is still queued is dropped, so that a mistaken tap cannot override a manager's change.
+ * The undo is sent all the same, because the server may have the result without the phone knowing.
+ */
+export async function undoStopResult(
+  services: Services,
+  stop: RouteStop,
+): Promise<void> {
+  const queuedResults = services.outbox.store
+    .getState()
+    .queuedOperations.filter(
+      operation => operation.orderingKey === getOrderingKey(stop),
+    );
+  await reportStopResult(services, stop, {status: 'pending', failReason: null});
+  await Promise.all(queuedResults.map(services.outbox.discard));
+}
+
+export function enqueueRouteOperation(
+  {outbox, i18n}: Services,
+  name: 'startRoute' | 'finishDay',
+  {id, serviceDate}: Route,
+): Promise<void> {
+  return outbox.enqueue({
+    name,
+    payload: {serviceDate},
+    orderingKey: `route/${id}`,
+    label: createFormatters(i18n.t, i18n.language).formatDate(serviceDate),
+  });
+}

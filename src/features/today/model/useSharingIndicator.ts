@@ -1,0 +1,25 @@
+import {findLocationIssue} from '@/tracking/permissions/permissionIssues';
+import {useTracking} from '@/tracking/TrackingContext';
+import {usePermissions} from '@/tracking/useTrackingState';
+import type {SharingStatus} from '@domain/deliveries/sharingStatus';
+import {useStore} from 'zustand';
+
+export type IndicatorStatus = SharingStatus | 'noPermission';
+
+interface SharingIndicator {
+  status: IndicatorStatus;
+  enableLocation(): unknown;
+}
+
+/** Sharing is shown as running only if the phone can also read its location. */
+export function useSharingIndicator(): SharingIndicator {
+  const tracking = useTracking();
+  const status = useStore(tracking.sharing.store, state => state.status);
+  const permissions = usePermissions();
+  const issue = permissions && findLocationIssue(permissions);
+
+  return {
+    status: status === 'sharing' && issue ? 'noPermission' : status,
+    enableLocation: () => issue && tracking.permissions.resolveIssue(issue),
+  };
+}

@@ -1,0 +1,30 @@
+import {useAsyncAction} from '@/shared/lib/useAsyncAction';
+import {useServices} from '@/shared/services/ServicesContext';
+import {useTranslation} from 'react-i18next';
+
+interface StopContact {
+  callRecipient(phoneNumber: string): Promise<void>;
+  copyAddress(address: string): Promise<void>;
+}
+
+export function useStopContact(): StopContact {
+  const {t} = useTranslation();
+  const {platform, toasts} = useServices();
+
+  async function callRecipient(phoneNumber: string): Promise<void> {
+    try {
+      await platform.sharing.openUrl(
+        `tel:${phoneNumber.replace(/[^\d+]/g, '')}`,
+      );
+    } catch {
+      toasts.showToast(t('today.stop.callUnavailable', {phoneNumber}), 'error');
+    }
+  }
+
+  const {run: copyAddress} = useAsyncAction(async (address: string) => {
+    await platform.sharing.copyText(address);
+    toasts.showToast(t('today.stop.addressCopied'));
+  });
+
+  return {callRecipient, copyAddress};
+}
