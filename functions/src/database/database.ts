@@ -11,9 +11,20 @@ import {
   type CollectionReference,
   type DocumentReference,
   type FieldValue,
+  type FirestoreDataConverter,
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
+
+function createConverter<
+  TDocument extends object,
+>(): FirestoreDataConverter<TDocument> {
+  return {
+    toFirestore: (document: object) => encodeStoredFields(document),
+    fromFirestore: snapshot =>
+      decodeStoredDocument(snapshot.id, snapshot.data()),
+  };
+}
 
 /** Reads and `set` calls convert between timestamps and epoch milliseconds; a `where` filter on an instant takes a Date. */
 export function getCollection<TName extends CollectionName>(
@@ -21,11 +32,20 @@ export function getCollection<TName extends CollectionName>(
 ): CollectionReference<DocumentsByCollection[TName]> {
   return getFirestore()
     .collection(name)
-    .withConverter<DocumentsByCollection[TName]>({
-      toFirestore: (document: object) => encodeStoredFields(document),
-      fromFirestore: snapshot =>
-        decodeStoredDocument(snapshot.id, snapshot.data()),
-    });
+    .withConverter(createConverter<DocumentsByCollection[TName]>());
+}
+
+/** Restricts a query's documents to `fields`. `select` alone would drop the converter. */
+export function selectFields<
+  TDocument,
+  TField extends keyof TDocument & string,
+>(
+  query: Query<TDocument>,
+  fields: readonly TField[],
+): Query<Pick<TDocument, TField>> {
+  return query
+    .select(...fields)
+    .withConverter(createConverter<Pick<TDocument, TField>>());
 }
 
 export function runTransaction<TResult>(

@@ -1,10 +1,19 @@
 import type {Section} from '@/shared/navigation/section';
 import Fuel from 'lucide-react-native/icons/fuel';
+import {FuelSettlementScreen} from './ui/FuelSettlementScreen';
+import {SettlementDrawerCard} from './ui/SettlementDrawerCard';
 
 export const fuelSettlementSection: Section = {
   id: 'fuelSettlement',
   group: 'trips',
   icon: Fuel,
   minimumRole: 'driver',
-  screens: [],
+  screens: [
+    {
+      name: 'FuelSettlement',
+      path: 'fuel-settlement',
+      component: FuelSettlementScreen,
+    },
+  ],
+  DrawerCard: SettlementDrawerCard,
 };

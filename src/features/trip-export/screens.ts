@@ -1,3 +1,6 @@
 import type {ScreenDefinition} from '@/shared/navigation/section';
+import {TripExportScreen} from './ui/TripExportScreen';
 
-export const tripExportScreens: readonly ScreenDefinition[] = [];
+export const tripExportScreens: readonly ScreenDefinition[] = [
+  {name: 'TripExport', path: 'trips/export', component: TripExportScreen},
+];

@@ -10,12 +10,13 @@ import {LOADING_STATE, type QueryState} from './liveQuery';
 import type {QueryResult} from './queryResult';
 
 /**
- * Calls a read-only callable when `request` changes, on `retry` and when the connection changes.
+ * Calls a read-only callable when `request` or `dataVersion` changes, on `retry` and when the connection changes.
  * The previous response for the same `request` stays visible meanwhile, and after a failure.
  */
 export function useCallableQuery<TName extends CallableName>(
   name: TName,
   request: CallableRequest<TName>,
+  dataVersion = '',
 ): QueryResult<CallableResponse<TName>> {
   const {callApi} = useServices();
   const isOnline = useIsOnline();
@@ -44,7 +45,7 @@ export function useCallableQuery<TName extends CallableName>(
     return () => {
       isCurrent = false;
     };
-  }, [callApi, name, requestJson, retryCount, isOnline]);
+  }, [callApi, name, requestJson, dataVersion, retryCount, isOnline]);
 
   const currentState =
     state.requestJson === requestJson ? state : LOADING_STATE;

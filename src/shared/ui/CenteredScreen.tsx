@@ -1,6 +1,5 @@
-import {useTheme} from '@/shared/theme/ThemeProvider';
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Logo} from './Logo';
 import {Text} from './Text';
@@ -17,15 +16,11 @@ export function CenteredScreen({
   children,
 }: CenteredScreenProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
-  const {colorScheme} = useTheme();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       className="flex-1"
       style={{paddingTop: insets.top}}>
-      <StatusBar
-        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{

@@ -46,7 +46,7 @@ export function ScreenHeader({
         {hasMenuButton && (
           <IconButton
             icon={Menu}
-            variant="header"
+            variant="navigation"
             label={t('navigation.openMenu')}
             onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
           />
@@ -54,7 +54,7 @@ export function ScreenHeader({
         {!isFirstScreen && (
           <IconButton
             icon={ArrowLeft}
-            variant="header"
+            variant="navigation"
             label={t('common.back')}
             onPress={navigation.goBack}
           />

@@ -1,12 +1,13 @@
+import {useAndroidBackButton} from '@/shared/lib/useAndroidBackButton';
 import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
 import type {Tone} from '@/shared/theme/tones';
 import {OverlayContainer} from '@gluestack-ui/core/overlay/aria';
 import {FocusScope} from '@gluestack-ui/utils/aria';
 import type {LucideIcon} from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, useEffectEvent, type PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, Platform, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {BottomSheetFrame} from './BottomSheetFrame';
 import {DialogFrame} from './DialogFrame';
 import {IconBox} from './IconBox';
@@ -19,24 +20,6 @@ export interface SheetProps extends PropsWithChildren {
   icon?: LucideIcon;
   tone?: Tone;
   message?: string;
-}
-
-/** Android calls the newest handler first, so the back button closes the top sheet. */
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handlePress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
 }
 
 /**

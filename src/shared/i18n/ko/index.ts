@@ -9,7 +9,7 @@ import {members, membersErrors} from './members';
 import {orders, ordersErrors, ordersValidation} from './orders';
 import {outbox} from './outbox';
 import {privacy} from './privacy';
-import {reports, reportsErrors, reportsValidation} from './reports';
+import {reports, reportsErrors} from './reports';
 import {settings} from './settings';
 import {today, todayErrors} from './today';
 import {tracking} from './tracking';
@@ -51,7 +51,6 @@ export const ko: typeof en = {
     ...authValidation,
     ...companyValidation,
     ...ordersValidation,
-    ...reportsValidation,
     ...tripLogValidation,
   },
 };
