@@ -1,12 +1,13 @@
 import {range} from 'es-toolkit';
 import {createHash} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {readFile, rm} from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import {FileSource, PMTiles, tileIdToZxy, type Entry} from 'pmtiles';
 import {object, string} from 'yup';
 import type {TileMetadata} from '../../map/basemap/tileMetadata';
+import {writeOutputFile} from './writeOutputFile';
 
 const MAX_CONCURRENT_WRITES = 16;
 const HTML_TAG = /<[^>]*>/g;
@@ -57,8 +58,7 @@ async function writeTiles(
       outputDirectory,
       `${tileIdToZxy(id).join('/')}.pbf`,
     );
-    await mkdir(path.dirname(tilePath), {recursive: true});
-    await writeFile(tilePath, Buffer.from(tile.data));
+    await writeOutputFile(tilePath, Buffer.from(tile.data));
   }
 }
 
@@ -112,5 +112,5 @@ export async function unpackTiles(
     attribution: await readAttribution(archive),
     archiveSha256,
   };
-  await writeFile(metadataPath, JSON.stringify(metadata));
+  await writeOutputFile(metadataPath, JSON.stringify(metadata));
 }
