@@ -23,7 +23,7 @@ import {
 
 const MAX_IMPORT_ID_LENGTH = 64;
 
-export const addressField = createTextField(MAX_TEXT_LENGTHS.address);
+const addressField = createTextField(MAX_TEXT_LENGTHS.address);
 
 const phoneNumberField = createNullableTextField(MAX_TEXT_LENGTHS.phoneNumber)
   .transform(value =>

@@ -44,6 +44,10 @@ export function isAwaitingLocation(order: Order): boolean {
   return UNLOCATED_STATUSES.includes(order.status);
 }
 
+export function getOrderPosition({lat, lng}: Order): Position | null {
+  return lat === null || lng === null ? null : {lat, lng};
+}
+
 export function applyPosition(order: Order, {lat, lng}: Position): Order {
   const status = isAwaitingLocation(order) ? 'ready' : order.status;
   return {...order, lat, lng, status, geocodeFailure: null};

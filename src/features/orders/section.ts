@@ -1,10 +1,52 @@
 import type {Section} from '@/shared/navigation/section';
+import type {KstDate} from '@domain/time/kst';
 import Package from 'lucide-react-native/icons/package';
+import {OrderDetailScreen} from './ui/detail/OrderDetailScreen';
+import {OrderCreateScreen} from './ui/form/OrderCreateScreen';
+import {OrderEditScreen} from './ui/form/OrderEditScreen';
+import {OrderImportScreen} from './ui/import/OrderImportScreen';
+import {OrdersScreen} from './ui/list/OrdersScreen';
+import {OrderLocationsScreen} from './ui/location/OrderLocationsScreen';
+import {OrderPinScreen} from './ui/location/OrderPinScreen';
+import {UnlocatedOrdersBadge} from './ui/location/UnlocatedOrdersBadge';
+
+declare module '@/shared/navigation/screenParams' {
+  interface ScreenParams {
+    OrderCreate: {date?: KstDate} | undefined;
+    OrderImport: {date?: KstDate} | undefined;
+    /** Steps through the orders that need a location, starting with `orderId`. */
+    OrderLocations: {orderId?: string} | undefined;
+    OrderDetail: {orderId: string; origin?: 'create'};
+    OrderEdit: {orderId: string};
+    OrderPin: {orderId: string};
+  }
+}
 
 export const ordersSection: Section = {
   id: 'orders',
   group: 'deliveries',
   icon: Package,
   minimumRole: 'manager',
-  screens: [],
+  DrawerBadge: UnlocatedOrdersBadge,
+  screens: [
+    {name: 'Orders', path: 'orders', component: OrdersScreen},
+    {name: 'OrderCreate', path: 'orders/new', component: OrderCreateScreen},
+    {name: 'OrderImport', path: 'orders/import', component: OrderImportScreen},
+    {
+      name: 'OrderLocations',
+      path: 'orders/locations',
+      component: OrderLocationsScreen,
+    },
+    {
+      name: 'OrderDetail',
+      path: 'orders/:orderId',
+      component: OrderDetailScreen,
+    },
+    {
+      name: 'OrderEdit',
+      path: 'orders/:orderId/edit',
+      component: OrderEditScreen,
+    },
+    {name: 'OrderPin', path: 'orders/:orderId/pin', component: OrderPinScreen},
+  ],
 };

@@ -1,4 +1,5 @@
 import {ApiError} from '@domain/api/errors';
+import {toColumnNumber} from '@domain/orders/import/columnLetters';
 import {createRowLimitError} from '@domain/orders/import/importLimits';
 import {
   BYTES_PER_MB,
@@ -12,7 +13,6 @@ const WORKSHEET_PATH = /worksheets\/[^/]+\.xml$/;
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>(?!<\/)/g;
 /** The reader allocates each cell of a sheet's bounding box, so one stray cell can exhaust the memory. */
 const BYTES_PER_CELL = 8;
-const LETTER_COUNT = 26;
 
 function assertUnpackedSize(sizeBytes: number): void {
   if (sizeBytes > MAX_UNPACKED_SIZE_MB * BYTES_PER_MB) {
@@ -22,14 +22,6 @@ function assertUnpackedSize(sizeBytes: number): void {
       {maxSizeMb: MAX_UNPACKED_SIZE_MB},
     );
   }
-}
-
-function toColumnNumber(letters: string): number {
-  return [...letters].reduce(
-    (number, letter) =>
-      number * LETTER_COUNT + letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1,
-    0,
-  );
 }
 
 /** Returns the number of cells in the sheet's bounding box. */

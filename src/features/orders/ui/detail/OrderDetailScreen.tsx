@@ -1,0 +1,75 @@
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
+import {useScreenParams} from '@/shared/navigation/useScreenParams';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Screen} from '@/shared/ui/Screen';
+import {ScrollContent} from '@/shared/ui/ScrollContent';
+import type {Order} from '@domain/model/order';
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {DeleteOrdersSheet} from '../DeleteOrdersSheet';
+import {OrderLoader} from '../OrderLoader';
+import {CreatedOrderBar, RescheduleBar} from './OrderBottomBars';
+import {OrderFacts} from './OrderFacts';
+import {OrderSummary} from './OrderSummary';
+import {OrderTimeline} from './OrderTimeline';
+
+function OrderActions({order}: {order: Order}): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openScreen = useOpenScreen();
+  const deleteSheet = useDisclosure();
+  return (
+    <>
+      <IconButton
+        icon={Pencil}
+        variant="header"
+        label={t('orders.form.edit')}
+        onPress={() => openScreen('OrderEdit', {orderId: order.id})}
+      />
+      <IconButton
+        icon={Trash}
+        variant="header"
+        label={t('orders.deletion.action')}
+        onPress={deleteSheet.open}
+      />
+      {deleteSheet.isOpen && (
+        <DeleteOrdersSheet
+          orders={[order]}
+          onDeleted={navigation.goBack}
+          onClose={deleteSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function OrderDetailScreen(): React.JSX.Element {
+  const {t} = useTranslation();
+  const [{orderId, origin}] = useScreenParams('OrderDetail');
+  const title = t('orders.detail.title');
+  return (
+    <OrderLoader orderId={orderId} title={title}>
+      {order => (
+        <Screen
+          title={title}
+          actions={
+            order.status !== 'delivered' && <OrderActions order={order} />
+          }>
+          <ScrollContent>
+            <OrderSummary order={order} />
+            <OrderFacts order={order} />
+            <OrderTimeline events={order.events} />
+          </ScrollContent>
+          {origin === 'create' ? (
+            <CreatedOrderBar order={order} />
+          ) : (
+            <RescheduleBar order={order} />
+          )}
+        </Screen>
+      )}
+    </OrderLoader>
+  );
+}

@@ -1,0 +1,26 @@
+import {useScreenParams} from '@/shared/navigation/useScreenParams';
+import {Screen} from '@/shared/ui/Screen';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {OrderLoader} from '../OrderLoader';
+import {OrderPositionPicker} from './OrderPositionPicker';
+
+export function OrderPinScreen(): React.JSX.Element {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [{orderId}] = useScreenParams('OrderPin');
+  const title = t('orders.location.title');
+  return (
+    <OrderLoader orderId={orderId} title={title}>
+      {order => (
+        <Screen title={title}>
+          <OrderPositionPicker
+            key={order.id}
+            order={order}
+            onSaved={navigation.goBack}
+          />
+        </Screen>
+      )}
+    </OrderLoader>
+  );
+}
