@@ -40,7 +40,7 @@ export function DispatchScreen(): React.JSX.Element {
         <>
           <IconButton
             icon={ChevronLeft}
-            variant="header"
+            variant="navigation"
             label={t('common.previousDay')}
             onPress={() => selectDate(addDays(serviceDate, -1))}
           />
@@ -49,7 +49,7 @@ export function DispatchScreen(): React.JSX.Element {
           </Text>
           <IconButton
             icon={ChevronRight}
-            variant="header"
+            variant="navigation"
             label={t('common.nextDay')}
             onPress={() => selectDate(addDays(serviceDate, 1))}
           />
