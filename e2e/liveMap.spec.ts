@@ -71,7 +71,7 @@ test('markup in a label is shown as text on the map', async ({openApp}) => {
   await savePublishedRoute(driver, {orders: [{label: MARKUP_LABEL}]});
   const page = await openApp({user: driver, isPhone: true});
 
-  await page.getByRole('button', {name: /full screen/i}).click();
+  await page.getByRole('button', {name: 'Expand map'}).click();
 
   await expect(getMap(page).getByText(MARKUP_LABEL)).toBeVisible();
   await expect(getMap(page).locator('img')).toHaveCount(0);

@@ -53,14 +53,14 @@ test('today sheets', async ({openApp}) => {
   await captureState(page, 'today-sharing-sheet');
   await pressButton(page, '닫기');
 
-  await pressButton(page, /전체 화면|크게/);
+  await pressButton(page, '지도 크게 보기');
   await captureState(page, 'today-full-map');
 });
 
 test('today offline and finished', async ({openApp}) => {
   const {page} = await openToday(openApp);
   const devPanel = getDevPanel(page);
-  await devPanel.setSetting('Denied');
+  await devPanel.setSetting('Never');
   await captureState(page, 'today-location-denied');
   await devPanel.setSetting('Always');
 
