@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   '@noble',
   '@scure',
   'fast-check',
+  'iconv-lite',
   'is-network-error',
   'jose',
   'nanoid',
