@@ -71,9 +71,7 @@ function sampleVerifiedFix(track: TrackState, fix: GpsFix): TrackUpdate {
     return acceptNothing({...track, firstPoint: fix, lastPoint: fix});
   }
   const isAccepted =
-    isSampleDue(lastPoint, fix) &&
-    !isWithinNoise(lastPoint, fix) &&
-    !exceedsMaxSpeed(lastPoint, fix);
+    isSampleDue(lastPoint, fix) && !isWithinNoise(lastPoint, fix);
   return isAccepted ? acceptPoint(track, lastPoint, fix) : acceptNothing(track);
 }
 
@@ -90,8 +88,22 @@ function contradictsFirstFixes(
   );
 }
 
+function isPlausible(
+  {lastPoint, lastVerifiedFix}: TrackState,
+  fix: GpsFix,
+  nextFix: GpsFix | null,
+): boolean {
+  if (!lastPoint || !lastVerifiedFix) {
+    return true;
+  }
+  const contradictsNeighbours = nextFix
+    ? isOutlier(lastVerifiedFix, fix, nextFix)
+    : areInconsistent(lastVerifiedFix, fix);
+  return !contradictsNeighbours && !exceedsMaxSpeed(lastPoint, fix);
+}
+
 function addAccurateFix(track: TrackState, fix: GpsFix): TrackUpdate {
-  const {lastVerifiedFix, unverifiedFix} = track;
+  const {unverifiedFix} = track;
   const nextTrack = {...track, unverifiedFix: fix};
   if (!unverifiedFix || contradictsFirstFixes(track, unverifiedFix, fix)) {
     return acceptNothing({
@@ -101,7 +113,7 @@ function addAccurateFix(track: TrackState, fix: GpsFix): TrackUpdate {
       lastVerifiedFix: null,
     });
   }
-  if (lastVerifiedFix && isOutlier(lastVerifiedFix, unverifiedFix, fix)) {
+  if (!isPlausible(track, unverifiedFix, fix)) {
     return acceptNothing(nextTrack);
   }
   return sampleVerifiedFix(
@@ -144,14 +156,13 @@ export function finishTrack(track: TrackState, endedAt: EpochMs): TrackUpdate {
   if (!lastPoint || !lastVerifiedFix || !unverifiedFix) {
     return acceptNothing(nextTrack);
   }
-  const lastFix = areInconsistent(lastVerifiedFix, unverifiedFix)
-    ? lastVerifiedFix
-    : unverifiedFix;
+  const lastFix = isPlausible(track, unverifiedFix, null)
+    ? unverifiedFix
+    : lastVerifiedFix;
   const endsInMotion =
     track.distanceKm > 0 &&
     isMoving(lastFix) &&
-    lastFix.timestampMs > lastPoint.timestampMs &&
-    !exceedsMaxSpeed(lastPoint, lastFix);
+    lastFix.timestampMs > lastPoint.timestampMs;
   return endsInMotion
     ? acceptPoint(nextTrack, lastPoint, lastFix)
     : sampleVerifiedFix(nextTrack, lastFix);

@@ -14,10 +14,13 @@ export const nativeSecureStorage: SecureStorageAdapter = {
 
   async writeSecret(name, value) {
     // Recording continues while the phone is locked, so reading must need no authentication.
-    await setGenericPassword(name, value, {
+    const result = await setGenericPassword(name, value, {
       service: name,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
+    if (!result) {
+      throw new Error(`the keychain did not store ${name}`);
+    }
   },
 };
