@@ -1,8 +1,15 @@
 import {useEffect, type PropsWithChildren} from 'react';
 import {Platform} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import type {BoardStop} from '../../model/boardColumn';
-import {useDragController} from '../../model/drag/dragController';
+import {
+  useDragController,
+  type DragController,
+} from '../../model/drag/dragController';
 
 const ACTIVATION_BY_VARIANT = {
   // Less than a list's touch slop, so that the handle drags before the list scrolls.
@@ -17,14 +24,12 @@ interface DragSourceProps extends PropsWithChildren {
   isEnabled: boolean;
 }
 
-export function DragSource({
-  stop,
-  variant,
-  isEnabled,
-  children,
-}: DragSourceProps): React.JSX.Element {
-  const controller = useDragController();
-  const gesture = usePanGesture({
+/** The worklets plugin would turn callbacks written inside `usePanGesture(...)` into worklets. */
+function buildPanConfig(
+  controller: DragController,
+  {stop, variant, isEnabled}: DragSourceProps,
+): PanGestureConfig {
+  return {
     ...ACTIVATION_BY_VARIANT[variant],
     enabled: isEnabled,
     // Hit testing measures views, which needs the JavaScript thread.
@@ -35,7 +40,13 @@ export function DragSource({
     onUpdate: ({absoluteX, absoluteY}) =>
       controller.movePointer({x: absoluteX, y: absoluteY}),
     onDeactivate: ({canceled}) => controller.endDrag({isCanceled: canceled}),
-  });
+  };
+}
+
+export function DragSource(props: DragSourceProps): React.JSX.Element {
+  const {stop, variant, children} = props;
+  const controller = useDragController();
+  const gesture = usePanGesture(buildPanConfig(controller, props));
 
   // The gesture reports no end if its row unmounts, as when another manager moves the stop.
   const {orderId} = stop;
