@@ -1,36 +1,11 @@
-import {minBy, range} from 'es-toolkit';
-import {computeDistanceKm, type Position} from '../../geo/position';
 import type {Visit} from '../schedule';
+import {getPlanIterationCount} from './budget';
 import type {PlanRequest} from './request';
+import {solveRequest} from './solveRequest';
 
+/** The time and the memory of a run are measured up to these counts. */
 export const MAX_ORDER_COUNT = 2000;
 export const MAX_DRIVER_COUNT = 100;
-const MIN_GAIN_KM = 1e-9;
-
-function applyTwoOpt(start: Position, stops: Position[]): void {
-  let hasImproved = true;
-  while (hasImproved) {
-    hasImproved = false;
-    for (let first = 0; first < stops.length; first++) {
-      for (let last = first + 1; last < stops.length; last++) {
-        const before = stops[first - 1] ?? start;
-        let gainKm =
-          computeDistanceKm(before, stops[first]) -
-          computeDistanceKm(before, stops[last]);
-        if (last + 1 < stops.length) {
-          gainKm +=
-            computeDistanceKm(stops[last], stops[last + 1]) -
-            computeDistanceKm(stops[first], stops[last + 1]);
-        }
-        if (gainKm > MIN_GAIN_KM) {
-          const segment = stops.slice(first, last + 1).reverse();
-          stops.splice(first, segment.length, ...segment);
-          hasImproved = true;
-        }
-      }
-    }
-  }
-}
 
 /**
  * Assigns every order to a driver and returns each driver's orders in sequence, indexed like
@@ -40,29 +15,12 @@ function applyTwoOpt(start: Position, stops: Position[]): void {
 export function planRoutes<TOrder extends Visit>(
   request: PlanRequest<TOrder>,
 ): TOrder[][] {
-  const {drivers, orders} = request;
-  const routes = drivers.map((): TOrder[] => []);
-  const remaining = new Set(orders);
-  while (remaining.size > 0) {
-    const driverIndex = minBy(
-      range(drivers.length),
-      index => (drivers[index].assignedStopCount ?? 0) + routes[index].length,
-    );
-    if (driverIndex === undefined) {
-      throw new RangeError('drivers must not be empty');
-    }
-    const route = routes[driverIndex];
-    const position = route.at(-1) ?? drivers[driverIndex].startPosition;
-    const nearest = [...remaining].reduce((best, order) =>
-      computeDistanceKm(position, order) < computeDistanceKm(position, best)
-        ? order
-        : best,
-    );
-    route.push(nearest);
-    remaining.delete(nearest);
+  const {orders, drivers} = request;
+  if (drivers.length === 0) {
+    throw new RangeError('drivers.length (0) must be >= 1');
   }
-  routes.forEach((route, index) =>
-    applyTwoOpt(drivers[index].startPosition, route),
+  return solveRequest(
+    request,
+    getPlanIterationCount(orders.length, drivers.length),
   );
-  return routes;
 }

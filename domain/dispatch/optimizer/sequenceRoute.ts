@@ -1,7 +1,8 @@
 import type {Position} from '../../geo/position';
 import type {Visit} from '../schedule';
-import {planRoutes} from './planRoutes';
+import {getSequenceIterationCount} from './budget';
 import type {PlanRequest} from './request';
+import {solveRequest} from './solveRequest';
 
 interface SequenceRequest<TOrder extends Visit> extends Omit<
   PlanRequest<TOrder>,
@@ -15,5 +16,9 @@ export function sequenceRoute<TOrder extends Visit>({
   startPosition,
   ...request
 }: SequenceRequest<TOrder>): TOrder[] {
-  return planRoutes({...request, drivers: [{startPosition}]})[0];
+  const [route] = solveRequest(
+    {...request, drivers: [{startPosition}]},
+    getSequenceIterationCount(request.orders.length),
+  );
+  return route;
 }
