@@ -18,8 +18,8 @@ function movePosition(position, distanceM, bearing) {
   );
 }
 
-it('listNearbyCells includes the cell of any position 74 m away', () => {
-  fc.assert(
+it('listNearbyCells includes the cell of any position 74 m away', async () => {
+  await fc.assert(
     fc.property(positionInKorea, bearingRadians, (position, bearing) => {
       expect(listNearbyCells(position)).toContainEqual(
         toGridCell(movePosition(position, 74, bearing)),
@@ -29,8 +29,8 @@ it('listNearbyCells includes the cell of any position 74 m away', () => {
   );
 });
 
-it('listNearbyCells excludes the cell of any position 300 m away', () => {
-  fc.assert(
+it('listNearbyCells excludes the cell of any position 300 m away', async () => {
+  await fc.assert(
     fc.property(positionInKorea, bearingRadians, (position, bearing) => {
       expect(listNearbyCells(position)).not.toContainEqual(
         toGridCell(movePosition(position, 300, bearing)),

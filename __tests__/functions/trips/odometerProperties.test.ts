@@ -64,7 +64,7 @@ describe('after random finishes, edits and deletions', () => {
 
   beforeAll(async () => {
     const {company, driver} = await createTestCompany();
-    const sequences = fc.sample(
+    const sequences = await fc.sample(
       fc.array(stepArbitrary, {minLength: 12, maxLength: 16}),
       {
         seed: 6,

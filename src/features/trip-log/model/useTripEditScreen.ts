@@ -2,6 +2,7 @@ import type {LocalTrip} from '@/entities/trip/model/applyPendingOperations';
 import {useTrip} from '@/entities/trip/model/useTrip';
 import {useTripCommands} from '@/entities/trip/model/useTripCommands';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
+import {useMonthParam} from '@/shared/navigation/useMonthParam';
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import type {QueryResult} from '@/shared/query/queryResult';
 import {useServices} from '@/shared/services/ServicesContext';
@@ -9,7 +10,6 @@ import type {Trip} from '@domain/model/trip';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMonthParam} from './useMonthParam';
 
 interface TripEditScreenModel {
   tripQuery: QueryResult<LocalTrip | null>;
@@ -24,6 +24,7 @@ export function useTripEditScreen(): TripEditScreenModel {
   const {goBack} = useNavigation();
   const commands = useTripCommands();
   const [params] = useScreenParams('TripEdit');
+  const {month} = useMonthParam(params.month);
   const [hasDeleted, setHasDeleted] = useState(false);
   // A slash from a mistyped URL would make an invalid document path.
   const tripId = encodeURIComponent(params.tripId);
@@ -36,7 +37,7 @@ export function useTripEditScreen(): TripEditScreenModel {
   }, [hasDeleted, goBack]);
 
   return {
-    tripQuery: useTrip(tripId, useMonthParam(params.month)),
+    tripQuery: useTrip(tripId, month),
     deleteSheet: useDisclosure(),
     async deleteTrip(trip) {
       await commands.deleteTrip(trip);

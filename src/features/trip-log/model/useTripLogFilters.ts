@@ -1,12 +1,12 @@
 import {useMembers} from '@/entities/member/model/useMembers';
 import {useVehiclesIncludingDeleted} from '@/entities/vehicle/model/useVehicles';
 import {useMembership} from '@/shared/auth/useSession';
+import {useMonthParam} from '@/shared/navigation/useMonthParam';
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import type {Option} from '@/shared/ui/option';
 import {hasRole} from '@domain/model/member';
 import type {KstMonth} from '@domain/time/kst';
 import {useTranslation} from 'react-i18next';
-import {useCurrentMonth, useMonthParam} from './useMonthParam';
 
 /** A `value` of `null` selects all. */
 interface IdFilter {
@@ -35,6 +35,7 @@ export function useTripLogFilters(): TripLogFilters {
   const {t} = useTranslation();
   const {member} = useMembership();
   const [params, setParams] = useScreenParams('TripLog');
+  const {month, currentMonth} = useMonthParam(params?.month);
   const vehicles = useVehiclesIncludingDeleted().data ?? [];
   const members = useMembers().data ?? [];
 
@@ -49,9 +50,9 @@ export function useTripLogFilters(): TripLogFilters {
 
   return {
     month: {
-      value: useMonthParam(params?.month),
-      max: useCurrentMonth(),
-      onChange: month => setParams({month}),
+      value: month,
+      max: currentMonth,
+      onChange: value => setParams({month: value}),
     },
     vehicle: {
       options: [
