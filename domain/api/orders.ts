@@ -22,6 +22,13 @@ import {
 } from './fields';
 
 const MAX_IMPORT_ID_LENGTH = 64;
+const TEXT_ERROR_CODES = [
+  'importEmpty',
+  'importTooLarge',
+  'lineTooLong',
+  'tooManyRows',
+  'unbalancedQuote',
+] as const;
 
 const addressField = createTextField(MAX_TEXT_LENGTHS.address);
 
@@ -146,12 +153,7 @@ export const orderCallables = {
     access: 'manager',
     requestSchema: previewOptionsSchema.shape({text: string().defined()}),
     response: declareResponse<ImportPreview>(),
-    errorCodes: [
-      'importEmpty',
-      'importTooLarge',
-      'tooManyRows',
-      'unbalancedQuote',
-    ],
+    errorCodes: TEXT_ERROR_CODES,
   },
   previewOrderFile: {
     service: 'files',
@@ -162,10 +164,7 @@ export const orderCallables = {
     }),
     response: declareResponse<ImportPreview>(),
     errorCodes: [
-      'importEmpty',
-      'importTooLarge',
-      'tooManyRows',
-      'unbalancedQuote',
+      ...TEXT_ERROR_CODES,
       'fileCorrupt',
       'filePasswordProtected',
       'legacyWorkbook',

@@ -2,6 +2,7 @@ export const BYTES_PER_MB = 1024 * 1024;
 export const MAX_IMPORT_SIZE_MB = 5;
 export const MAX_UNPACKED_SIZE_MB = 50;
 export const MAX_IMPORT_ROW_COUNT = 5000;
+export const MAX_LINE_LENGTH = 10_000;
 /** The header and the title rows above it. */
 export const MAX_LEADING_ROW_COUNT = 30;
 export const MAX_TABLE_ROW_COUNT = MAX_LEADING_ROW_COUNT + MAX_IMPORT_ROW_COUNT;

@@ -12,8 +12,9 @@ const ROAD = String.raw`[가-힣A-Z\d.·]+?(?:로|길|거리)(?: ?\d+ ?[가-힣]
 /** 탄현동, 역삼1동, 성수동2가, 종로 3가, 성산리 */
 const NEIGHBORHOOD = String.raw`[가-힣]+(?: ?\d가(?:\d?동)?|\d{0,2}[동리])`;
 /** A number that names a floor, a unit, a branch road or a neighbourhood is not a building number. */
-const OTHER_NUMBER_SUFFIX = String.raw`\d|층|[가-힣]?길|[호동가](?![가-힣])|가동`;
-const NUMBER = String.raw`(?:지하|산)? ?\d+(?:-\d+(?![\d층동])|(?!${OTHER_NUMBER_SUFFIX}))`;
+const OTHER_NUMBER_SUFFIX = String.raw`\d|층|[가-힣]?길|[호동가](?![가-힣])|가동|호점`;
+/** A phone number starts with 0, and it can follow a name that ends like a 동, such as 홍길동. */
+const NUMBER = String.raw`(?:지하|산)? ?[1-9]\d{0,4}(?:-\d+(?![\d층동])|(?!${OTHER_NUMBER_SUFFIX}))`;
 
 const POSTAL_CODE_PREFIX = /^[우편번호()[\]: ]*(\d{5}|\d{3}-\d{3})(?!\d)/;
 const ROAD_ADDRESS = new RegExp(`(?:^| )(${ROAD}) ?(${NUMBER})`);

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {normalizeText} from '../../text/normalizeText';
 import type {ColumnMapping, ImportField} from './types';
 
@@ -90,13 +91,11 @@ function toComparable(title: string): string {
     .replace(/[^가-힣a-z\d]/g, '');
 }
 
-/** A note in brackets, as in `주소(필수)`, is ignored unless it names the sender. */
-function matchesTitle(pattern: RegExp, title: string): boolean {
+/** `주소(필수)` also reads as `주소`, but `주소(상세)` and `주소(보내는 분)` do not. */
+function listReadings(title: string): string[] {
   const [name, note = ''] = title.split(/[([]/).map(toComparable);
-  return (
-    pattern.test(name + note) ||
-    (pattern.test(name) && !/^(상세|2)/.test(note) && !SENDER_TITLE.test(note))
-  );
+  const changesMeaning = /^(상세|2)/.test(note) || SENDER_TITLE.test(note);
+  return uniq(changesMeaning ? [name + note] : [name + note, name]);
 }
 
 export function isSenderTitle(title: string): boolean {
@@ -114,12 +113,15 @@ export function mapColumnTitles(
       RECIPIENT_TITLE.test(toComparable(text)),
     ),
   );
+  const readings = titles.map(listReadings);
   const mapping: ColumnMapping = {};
   let freeIndexes = [...titles.keys()].filter(index => titles[index] !== '');
   for (const {field, patterns} of TITLE_PATTERNS) {
     const candidates = patterns
       .map(pattern =>
-        freeIndexes.filter(index => matchesTitle(pattern, titles[index])),
+        freeIndexes.filter(index =>
+          readings[index].some(reading => pattern.test(reading)),
+        ),
       )
       .find(indexes => indexes.length > 0);
     if (candidates) {

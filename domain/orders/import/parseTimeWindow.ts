@@ -18,6 +18,7 @@ const EARLIEST_MORNING_MINUTES = 6 * MINUTES_PER_HOUR;
 const DATE_BEFORE_TIME = /\d{4}[-./] ?\d\d?[-./] ?\d\d?\.?[ t](?=.)/g;
 /** Each rewrites one phrasing as `start~end`, where either side can be empty. */
 const REWRITES: [RegExp, string][] = [
+  [/(배송|배달|도착)?(희망|요망)?$/, ''],
   [
     /^(-*|(시간)?(상관|지정)?없음|(시간)?무관|미정|미지정|(하루)?종일|아무때나|any(time)?|allday|none|n\/a)$/,
     '~',

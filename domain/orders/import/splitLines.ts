@@ -1,8 +1,10 @@
+import {trim} from 'es-toolkit';
 import {MAX_TABLE_ROW_COUNT} from '../limits';
 import {isPhoneNumber, isTimeWindow} from './cellContent';
+import {isKnownHeader} from './findHeader';
 import {createRowLimitError} from './importLimits';
 import {cleanCell, hasContent} from './tableRows';
-import type {ColumnMapping, Table} from './types';
+import type {ColumnMapping, Table, TableRow} from './types';
 
 export const LINE_MAPPING: ColumnMapping = {
   label: 0,
@@ -13,9 +15,18 @@ export const LINE_MAPPING: ColumnMapping = {
 
 /** A label that has a comma of its own is in quotes. */
 const LABEL_AND_REST = /^("[^"]*" ?(?=,)|[^,]*),?(.*)$/;
+const LIST_MARKER = /^(\d{1,4}[.)]|[-•·*]) /;
+
+/** A tab counts as a comma, because a few lines of a typed list may come from a spreadsheet. */
+function cleanLine(line: string): string {
+  return cleanCell(line.trim().replace(/,?\t+/g, ', ')).replace(
+    LIST_MARKER,
+    '',
+  );
+}
 
 function unquote(text: string): string {
-  return text.replace(/^[ ,]+|[ ,]+$/g, '').replace(/^"([^"]*)"$/, '$1');
+  return trim(text, [' ', ',']).replace(/^"([^"]*)"$/, '$1');
 }
 
 /** Splits at the first comma. A phone number or a time between later commas is not part of the address. */
@@ -31,18 +42,16 @@ function splitLine(line: string): string[] {
 }
 
 /** Reads "label, address" lines as a table whose columns are `LINE_MAPPING`. */
-export function splitLines(text: string): Table {
-  const lines = text
-    .split('\n')
-    .map((line, index) => ({rowNumber: index + 1, cells: [line]}))
-    .filter(hasContent);
-  if (lines.length > MAX_TABLE_ROW_COUNT) {
-    throw createRowLimitError();
+export function splitLines(lines: readonly string[]): Table {
+  const rows: TableRow[] = [];
+  for (const [index, line] of lines.entries()) {
+    if (hasContent([line])) {
+      rows.push({rowNumber: index + 1, cells: splitLine(cleanLine(line))});
+    }
+    if (rows.length > MAX_TABLE_ROW_COUNT) {
+      throw createRowLimitError();
+    }
   }
-  const rows = lines.map(({rowNumber, cells: [line]}) => ({
-    rowNumber,
-    // A few lines of a typed list may come from a spreadsheet.
-    cells: splitLine(cleanCell(line.trim().replace(/,?\t+/g, ', '))),
-  }));
-  return {format: 'lines', rows};
+  const hasHeader = rows.length > 0 && isKnownHeader(rows[0].cells);
+  return {format: 'lines', rows: hasHeader ? rows.slice(1) : rows};
 }

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import {ApiError} from '../../api/errors';
 import {MAX_LEADING_ROW_COUNT, MAX_TABLE_ROW_COUNT} from '../limits';
 import {isKnownHeader} from './findHeader';
-import {createRowLimitError} from './importLimits';
+import {assertLineLengths, createRowLimitError} from './importLimits';
 import {splitLines} from './splitLines';
 import {cleanCell, hasContent} from './tableRows';
 import type {Table, TableRow} from './types';
@@ -64,7 +64,7 @@ function splitDelimitedText(text: string, delimiter: string): Table {
           {rowNumber},
         );
       }
-      if (hasContent({rowNumber, cells: data})) {
+      if (hasContent(data)) {
         rows.push({rowNumber, cells: data.map(cleanCell)});
       }
       if (rows.length > MAX_TABLE_ROW_COUNT) {
@@ -78,12 +78,13 @@ function splitDelimitedText(text: string, delimiter: string): Table {
 /** Reads pasted text or a text file: delimited cells, or else "label, address" lines. */
 export function splitText(rawText: string, {isCsvFile = false} = {}): Table {
   const text = rawText.replace(/\r\n?|[\u2028\u2029]/g, '\n');
-  const leadingLines = text
-    .split('\n', MAX_TABLE_ROW_COUNT)
+  const lines = text.split('\n');
+  assertLineLengths(lines);
+  const leadingLines = lines
     .filter(line => line.trim() !== '')
     .slice(0, MAX_LEADING_ROW_COUNT);
   const delimiter =
     findHeaderDelimiter(leadingLines) ??
     findDataDelimiter(leadingLines, isCsvFile);
-  return delimiter ? splitDelimitedText(text, delimiter) : splitLines(text);
+  return delimiter ? splitDelimitedText(text, delimiter) : splitLines(lines);
 }

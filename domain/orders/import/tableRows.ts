@@ -1,5 +1,3 @@
-import type {TableRow} from './types';
-
 const MAX_EXCERPT_LENGTH = 120;
 const FULL_WIDTH_ASCII = /[！-～]/g;
 const INVISIBLE_CHARACTERS =
@@ -19,7 +17,7 @@ export function cleanCell(text: string): string {
 }
 
 /** A row of only separators or ruling, such as `-----`, has no content. */
-export function hasContent({cells}: TableRow): boolean {
+export function hasContent(cells: readonly string[]): boolean {
   return cells.some(cell => /[\p{Letter}\p{Number}]/u.test(cell));
 }
 

@@ -4,8 +4,9 @@ import pRetry, {AbortError} from 'p-retry';
 import type {Schema} from 'yup';
 
 const USER_AGENT = 'Gilog/1.0 (kr.gilog.app)';
-/** Nominatim throttles with either status. */
-const THROTTLED_STATUSES = [403, 429];
+const HTTP_OK = 200;
+/** Nominatim throttles with 403 as well as 429. */
+const RETRYABLE_STATUSES = [403, 429, 500, 502, 503, 504];
 
 export interface NominatimOptions {
   /** The limit of one attempt. */
@@ -33,28 +34,39 @@ type NominatimClient = <TReply>(
   replySchema: Schema<TReply>,
 ) => Promise<TReply | null>;
 
-async function fetchJson(url: URL, timeoutMs: number): Promise<unknown> {
+async function fetchBody(
+  url: URL,
+  timeoutMs: number,
+): Promise<{status: number; body: string}> {
   const response = await fetch(url, {
     headers: {'User-Agent': USER_AGENT},
     // A redirect could lead to another host, or away from https.
-    redirect: 'error',
+    redirect: 'manual',
     signal: AbortSignal.timeout(timeoutMs),
   });
-  if (response.ok) {
-    return response.json();
-  }
-  await response.body?.cancel();
-  const {status} = response;
-  const error = new Error(`HTTP status ${status}`);
-  throw status >= 500 || THROTTLED_STATUSES.includes(status)
-    ? error
-    : new AbortError(error);
+  return {status: response.status, body: await response.text()};
 }
 
-/** Other messages can quote the reply, which holds addresses and coordinates. */
-function describeFailure(error: unknown): string {
-  const {name, message} = error as Error;
-  return name === 'Error' ? message : name;
+/** No error quotes the request or the reply, because they hold addresses and coordinates. */
+async function fetchReply<TReply>(
+  url: URL,
+  replySchema: Schema<TReply>,
+  timeoutMs: number,
+): Promise<TReply> {
+  const {status, body} = await fetchBody(url, timeoutMs).catch(error => {
+    throw new Error(`no response (${error.cause?.code ?? error.name})`);
+  });
+  if (status !== HTTP_OK) {
+    const message = `HTTP status ${status}`;
+    throw RETRYABLE_STATUSES.includes(status)
+      ? new Error(message)
+      : new AbortError(message);
+  }
+  try {
+    return replySchema.validateSync(JSON.parse(body));
+  } catch {
+    throw new AbortError('the reply is not in the jsonv2 format');
+  }
 }
 
 export function createNominatimClient(
@@ -78,13 +90,15 @@ export function createNominatimClient(
         url.searchParams.set(name, value);
       }
       try {
-        const reply = await pRetry(() => fetchJson(url, options.timeoutMs), {
-          retries: options.retryCount,
-          minTimeout: options.retryDelayMs,
-        });
-        return replySchema.validateSync(reply);
+        return await pRetry(
+          () => fetchReply(url, replySchema, options.timeoutMs),
+          {
+            retries: options.retryCount,
+            minTimeout: options.retryDelayMs,
+          },
+        );
       } catch (error) {
-        logger.warn(`Nominatim ${endpoint} failed: ${describeFailure(error)}`);
+        logger.warn(`Nominatim ${endpoint} failed: ${error}`);
         cooldownEndsAt = Date.now() + options.cooldownMs;
         return null;
       }

@@ -34,12 +34,12 @@ export function createNominatimGeocoder(
   return {
     async geocodeAddress(address) {
       const parts = parseAddress(address);
-      const searchText = formatAddressParts(parts);
-      if (searchText === '') {
+      // Without either, a word that ends like a district may be a person's name.
+      if (parts.province === null && parts.street === null) {
         return {status: 'notFound'};
       }
       const params = {
-        q: searchText,
+        q: formatAddressParts(parts),
         countrycodes: 'kr',
         limit: String(SEARCH_RESULT_LIMIT),
         'accept-language': parts.isRomanized ? 'en' : 'ko',

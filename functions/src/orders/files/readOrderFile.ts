@@ -13,6 +13,8 @@ const ENCRYPTED_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
 /** Many shops export an HTML or XML table under the name .xls. */
 const MARKUP_START = /^\s*<(\?xml|!doctype|html|meta|table|style|head)/i;
 
+/** What Korean Excel saves; `iconv` reads EUC-KR as CP949. A short file also resembles Cyrillic or Latin text. */
+const ENCODING_NAME = /^(UTF-8|UTF-16[BL]E|EUC-KR)$/;
 const SAMPLE_LENGTH = 32 * 1024;
 const NON_TEXT_CHARACTERS = /[^\P{Control}\t\r\n]|\uFFFD/gu;
 const MAX_NON_TEXT_SHARE = 0.05;
@@ -30,14 +32,10 @@ function isBinary(text: string): boolean {
 }
 
 function decodeText(bytes: Buffer): string {
-  const encoding = chardet.detect(bytes.subarray(0, SAMPLE_LENGTH));
-  if (!encoding || !iconv.encodingExists(encoding)) {
-    throw new ApiError(
-      'fileCorrupt',
-      `encoding (${encoding}) is not supported`,
-    );
-  }
-  return iconv.decode(bytes, encoding);
+  const match = chardet
+    .analyse(bytes.subarray(0, SAMPLE_LENGTH))
+    .find(({name}) => ENCODING_NAME.test(name));
+  return iconv.decode(bytes, match?.name ?? 'EUC-KR');
 }
 
 /** Reads an .xlsx workbook, or a text file as one sheet. */

@@ -42,7 +42,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
           rowNumber: index + 1,
           cells: cells.map(formatCell),
         }))
-        .filter(hasContent),
+        .filter(row => hasContent(row.cells)),
     }));
   } catch (error) {
     throw error instanceof ApiError

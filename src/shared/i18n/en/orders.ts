@@ -192,6 +192,8 @@ export const ordersErrors = {
     'The file is over {{maxSizeMb}} MB when unpacked. Copy only the orders into a new file.',
   tooManyRows:
     'A sheet or list can have up to {{maxRowCount, number}} rows. Import the orders in parts.',
+  lineTooLong:
+    'Row {{rowNumber}} has over {{maxLength, number}} characters. Write one order per line.',
   unbalancedQuote:
     'Row {{rowNumber}} has an unmatched double quote ("). Remove or close it.',
   fileCorrupt:

@@ -191,6 +191,8 @@ export const ordersErrors = {
     '압축을 푼 크기가 {{maxSizeMb}} MB를 넘습니다. 주문만 새 파일에 복사해 올려 주세요.',
   tooManyRows:
     '시트나 목록 하나에 {{maxRowCount, number}}행까지 읽을 수 있습니다. 나눠서 등록해 주세요.',
+  lineTooLong:
+    '{{rowNumber}}행이 {{maxLength, number}}자를 넘습니다. 한 줄에 주문 하나씩 적어 주세요.',
   unbalancedQuote:
     '{{rowNumber}}행의 큰따옴표(") 짝이 맞지 않습니다. 지우거나 닫아 주세요.',
   fileCorrupt:
