@@ -8,7 +8,7 @@ import {OverlayProvider} from '@gluestack-ui/core/overlay/aria';
 import {createDrawerNavigator} from '@react-navigation/drawer';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {DrawerContent} from './DrawerContent';
 import {getHomeSectionId, selectSections} from './sections';
 import {SectionStack} from './SectionStack';
@@ -19,12 +19,17 @@ const DRAWER_WIDTH_FRACTION = 0.86;
 
 const Drawer = createDrawerNavigator();
 
+interface MemberNavigatorProps {
+  membership: Membership;
+  /** The member has just set up the company, which leads to Vehicles. */
+  isNewCompany: boolean;
+}
+
 /** The drawer with the sections of the member's role. */
 export function MemberNavigator({
   membership,
-}: {
-  membership: Membership;
-}): React.JSX.Element {
+  isNewCompany,
+}: MemberNavigatorProps): React.JSX.Element {
   const {t} = useTranslation();
   const {role} = membership.member;
   const isPhone = useServices().phone !== null;
@@ -37,17 +42,16 @@ export function MemberNavigator({
     () => selectSections(role, isPhone),
     [role, isPhone],
   );
+  const homeSectionId = isNewCompany ? 'vehicles' : getHomeSectionId(role);
 
   return (
     <MembershipContext value={membership}>
       <SectionsContext value={sections}>
-        <StatusBar barStyle="light-content" />
         {/* Sheets render here, so that they can use the two contexts above. */}
         <OverlayProvider>
           <Drawer.Navigator
             initialRouteName={
-              sections.find(section => section.id === getHomeSectionId(role))
-                ?.id
+              sections.find(section => section.id === homeSectionId)?.id
             }
             backBehavior="fullHistory"
             drawerContent={props => <DrawerContent {...props} />}

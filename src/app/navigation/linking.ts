@@ -1,5 +1,9 @@
+import {
+  APP_URL_PREFIX,
+  type RootParams,
+} from '@/shared/navigation/rootNavigation';
 import type {Section} from '@/shared/navigation/section';
-import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
+import type {LinkingOptions} from '@react-navigation/native';
 import {SECTIONS} from './sections';
 
 function createSectionConfig({screens}: Section): object {
@@ -14,14 +18,23 @@ function createSectionConfig({screens}: Section): object {
 /** Gives each screen a URL, in the browser and under the app's own scheme. */
 export function createLinkingOptions(
   webUrl: string,
-): LinkingOptions<ParamListBase> {
+): LinkingOptions<RootParams> {
   const memberConfig = {
     screens: Object.fromEntries(
       SECTIONS.map(section => [section.id, createSectionConfig(section)]),
     ),
   };
   return {
-    prefixes: ['gilog://', webUrl],
-    config: {screens: {SignIn: 'sign-in', Member: {path: '', ...memberConfig}}},
+    prefixes: [APP_URL_PREFIX, webUrl],
+    config: {
+      screens: {
+        SignIn: 'sign-in',
+        SignUp: 'sign-up',
+        PasswordReset: 'reset-password',
+        Invite: 'invite/:token',
+        DeleteAccount: 'delete-account',
+        Member: {path: '', ...memberConfig},
+      },
+    },
   };
 }

@@ -1,3 +1,4 @@
+import {companyScreens} from '@/features/company/screens';
 import {dispatchSection} from '@/features/dispatch/section';
 import {fuelSettlementSection} from '@/features/fuel-settlement/section';
 import {liveMapSection} from '@/features/live-map/section';
@@ -24,7 +25,10 @@ export const SECTIONS: readonly Section[] = [
   fuelSettlementSection,
   vehiclesSection,
   membersSection,
-  settingsSection,
+  {
+    ...settingsSection,
+    screens: [...settingsSection.screens, ...companyScreens],
+  },
 ].filter(section => section.screens.length > 0);
 
 export function selectSections(role: Role, isPhone: boolean): Section[] {

@@ -1,10 +1,37 @@
 import type {Section} from '@/shared/navigation/section';
 import Settings from 'lucide-react-native/icons/settings';
+import {LicensesScreen} from './ui/LicensesScreen';
+import {LocationAccessLogScreen} from './ui/privacy/LocationAccessLogScreen';
+import {LocationPrivacyScreen} from './ui/privacy/LocationPrivacyScreen';
+import {ProfileScreen} from './ui/ProfileScreen';
+import {SettingsScreen} from './ui/SettingsScreen';
+
+declare module '@/shared/navigation/screenParams' {
+  interface ScreenParams {
+    Profile: undefined;
+    LocationAccessLog: undefined;
+    Licenses: undefined;
+  }
+}
 
 export const settingsSection: Section = {
   id: 'settings',
   group: 'company',
   icon: Settings,
   minimumRole: 'driver',
-  screens: [],
+  screens: [
+    {name: 'Settings', path: 'settings', component: SettingsScreen},
+    {name: 'Profile', path: 'settings/profile', component: ProfileScreen},
+    {
+      name: 'LocationPrivacy',
+      path: 'settings/location',
+      component: LocationPrivacyScreen,
+    },
+    {
+      name: 'LocationAccessLog',
+      path: 'settings/location/views',
+      component: LocationAccessLogScreen,
+    },
+    {name: 'Licenses', path: 'settings/licenses', component: LicensesScreen},
+  ],
 };

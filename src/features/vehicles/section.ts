@@ -1,7 +1,14 @@
 import type {Section} from '@/shared/navigation/section';
 import Car from 'lucide-react-native/icons/car';
-import {VehicleCreateScreen} from './ui/VehicleCreateScreen';
+import {VehicleEditScreen} from './ui/VehicleEditScreen';
+import {VehicleFormScreen} from './ui/VehicleFormScreen';
 import {VehiclesScreen} from './ui/VehiclesScreen';
+
+declare module '@/shared/navigation/screenParams' {
+  interface ScreenParams {
+    VehicleEdit: {vehicleId: string};
+  }
+}
 
 export const vehiclesSection: Section = {
   id: 'vehicles',
@@ -13,7 +20,13 @@ export const vehiclesSection: Section = {
     {
       name: 'VehicleCreate',
       path: 'vehicles/new',
-      component: VehicleCreateScreen,
+      component: VehicleFormScreen,
+      minimumRole: 'admin',
+    },
+    {
+      name: 'VehicleEdit',
+      path: 'vehicles/:vehicleId',
+      component: VehicleEditScreen,
       minimumRole: 'admin',
     },
   ],

@@ -19,3 +19,5 @@ export type Session =
   | {status: 'withoutCompany'; user: SessionUser}
   | {status: 'deactivated'; user: SessionUser; member: Member}
   | ({status: 'active'; user: SessionUser} & Membership);
+
+export type SignedInSession = Extract<Session, {user: SessionUser}>;

@@ -1,3 +1,4 @@
+import {useInvites} from '@/entities/member/model/useInvites';
 import {useMembers} from '@/entities/member/model/useMembers';
 import {useVehicles} from '@/entities/vehicle/model/useVehicles';
 import {useMembership} from '@/shared/auth/useSession';
@@ -16,12 +17,13 @@ export function useSetupSteps(): SetupStep[] | null {
   const openScreen = useOpenScreen();
   const vehicles = useVehicles().data;
   const members = useMembers().data;
+  const invites = useInvites().data;
   const orders = useLiveQuery({
     collection: 'orders',
     filters: [['companyId', '==', company.id]],
     limit: 1,
   }).data;
-  if (!vehicles || !members || !orders) {
+  if (!vehicles || !members || !invites || !orders) {
     return null;
   }
   return [
@@ -32,13 +34,13 @@ export function useSetupSteps(): SetupStep[] | null {
     },
     {
       id: 'drivers',
-      isDone: members.length > 1,
-      open: () => openScreen('Members'),
+      isDone: members.length > 1 || invites.length > 0,
+      open: () => openScreen('MemberInvite'),
     },
     {
       id: 'depot',
       isDone: company.depot !== null,
-      open: () => openScreen('Settings'),
+      open: () => openScreen('Depot'),
     },
     {id: 'orders', isDone: orders.length > 0, open: () => openScreen('Orders')},
   ];

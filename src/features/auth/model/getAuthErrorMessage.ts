@@ -6,6 +6,10 @@ const MESSAGE_KEYS: Partial<Record<string, ParseKeys>> = {
   'auth/invalid-credential': 'auth.wrongCredentials',
   'auth/wrong-password': 'auth.wrongCredentials',
   'auth/user-not-found': 'auth.wrongCredentials',
+  'auth/invalid-email': 'validation.email',
+  'auth/email-already-in-use': 'errors.accountExists',
+  'auth/user-disabled': 'errors.memberInactive',
+  'auth/too-many-requests': 'auth.tooManyAttempts',
   'auth/network-request-failed': 'errors.unavailable',
 };
 

@@ -1,33 +1,14 @@
-import {
-  useFormSubmission,
-  type FormSubmission,
-} from '@/shared/form/useFormSubmission';
-import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
 import {useServices} from '@/shared/services/ServicesContext';
 import {emailField} from '@domain/api/fields';
 import {signInWithEmailAndPassword} from 'firebase/auth';
-import {object, string, type InferType} from 'yup';
-import {getAuthErrorMessage} from './getAuthErrorMessage';
+import {object, string} from 'yup';
+import {useAuthForm, type AuthForm, type Credentials} from './useAuthForm';
 
-const credentialsSchema = object({
-  email: emailField,
-  password: string().required(),
-});
-type Credentials = InferType<typeof credentialsSchema>;
+const signInSchema = object({email: emailField, password: string().required()});
 
-interface SignInScreenModel {
-  form: SchemaForm<Credentials, Credentials>;
-  submission: FormSubmission;
-}
-
-export function useSignInScreen(): SignInScreenModel {
-  const {firebase} = useServices();
-  const form = useSchemaForm(credentialsSchema, {email: '', password: ''});
-  const submission = useFormSubmission(
-    form,
-    ({email, password}) =>
-      signInWithEmailAndPassword(firebase.auth, email, password),
-    getAuthErrorMessage,
+export function useSignInScreen(): AuthForm<Credentials> {
+  const {auth} = useServices().firebase;
+  return useAuthForm(signInSchema, ({email, password}) =>
+    signInWithEmailAndPassword(auth, email, password),
   );
-  return {form, submission};
 }

@@ -7,11 +7,21 @@ import Car from 'lucide-react-native/icons/car';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-export function VehicleCard({vehicle}: {vehicle: Vehicle}): React.JSX.Element {
+interface VehicleCardProps {
+  vehicle: Vehicle;
+  onPress?(vehicle: Vehicle): void;
+}
+
+export function VehicleCard({
+  vehicle,
+  onPress,
+}: VehicleCardProps): React.JSX.Element {
   const {t} = useTranslation();
   return (
-    <Card className="flex-row items-center gap-3">
-      <IconBox icon={Car} />
+    <Card
+      className="flex-row items-center gap-3"
+      onPress={onPress && (() => onPress(vehicle))}>
+      <IconBox icon={Car} tone={vehicle.deleted ? 'neutral' : 'brand'} />
       <View className="flex-1">
         <Text className="font-bold">{vehicle.plate}</Text>
         <Text numberOfLines={1} className="text-sm text-foregroundMuted">

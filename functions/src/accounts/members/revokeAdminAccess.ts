@@ -1,0 +1,45 @@
+import {ApiError} from '@domain/api/errors';
+import type {Member} from '@domain/model/member';
+import type {Transaction} from 'firebase-admin/firestore';
+import {
+  getCollection,
+  readDocuments,
+  updateDocument,
+} from '../../database/database';
+
+export async function readOtherActiveMembers(
+  member: Member,
+  transaction: Transaction,
+): Promise<Member[]> {
+  const activeMembers = await readDocuments(
+    getCollection('members')
+      .where('companyId', '==', member.companyId)
+      .where('active', '==', true),
+    transaction,
+  );
+  return activeMembers.filter(({id}) => id !== member.id);
+}
+
+export function assertAdminRemains(remainingMembers: readonly Member[]): void {
+  if (!remainingMembers.some(({role}) => role === 'admin')) {
+    throw new ApiError('lastAdmin', 'the company must keep an active admin');
+  }
+}
+
+/**
+ * A former admin may have kept the links that they issued, and could join again through one.
+ * It reads and then writes, so no read may follow it.
+ */
+export async function expireIssuedInvites(
+  transaction: Transaction,
+  issuer: Member,
+): Promise<void> {
+  const invites = getCollection('invites');
+  const issuedInvites = await readDocuments(
+    invites.where('issuerId', '==', issuer.id),
+    transaction,
+  );
+  for (const {id} of issuedInvites) {
+    updateDocument(transaction, invites.doc(id), {expiresAt: 0});
+  }
+}

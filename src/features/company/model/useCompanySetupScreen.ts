@@ -1,0 +1,41 @@
+import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
+import {
+  useWarnedSubmission,
+  type WarnedSubmission,
+} from '@/shared/form/useWarnedSubmission';
+import {useLanguage} from '@/shared/i18n/useLanguage';
+import {useServices} from '@/shared/services/ServicesContext';
+import {companySetupSchema} from '@domain/api/accountFields';
+import {hasValidChecksum} from '@domain/company/bizRegNo';
+import type {InferType} from 'yup';
+
+const EMPTY_VALUES = {
+  adminName: '',
+  name: '',
+  bizRegNo: '',
+  businessEntityType: 'corporation',
+  rateKrwPerKm: '',
+};
+
+interface CompanySetupScreenModel {
+  form: SchemaForm<typeof EMPTY_VALUES, InferType<typeof companySetupSchema>>;
+  submission: WarnedSubmission;
+}
+
+/** `onSubmit` runs before the request, because the new membership can arrive before the response. */
+export function useCompanySetupScreen(
+  onSubmit: () => void,
+): CompanySetupScreenModel {
+  const {callApi} = useServices();
+  const language = useLanguage();
+  const form = useSchemaForm(companySetupSchema, EMPTY_VALUES);
+  const submission = useWarnedSubmission(
+    form,
+    ({bizRegNo}) => !hasValidChecksum(bizRegNo),
+    fields => {
+      onSubmit();
+      return callApi('createCompany', {...fields, language});
+    },
+  );
+  return {form, submission};
+}

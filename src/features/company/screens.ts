@@ -1,0 +1,33 @@
+import type {ScreenDefinition} from '@/shared/navigation/section';
+import {CompanyDetailsScreen} from './ui/CompanyDetailsScreen';
+import {DepotScreen} from './ui/DepotScreen';
+import {FuelRatesScreen} from './ui/FuelRatesScreen';
+
+declare module '@/shared/navigation/screenParams' {
+  interface ScreenParams {
+    CompanyDetails: undefined;
+    Depot: undefined;
+  }
+}
+
+/** These open on the stack of Settings. */
+export const companyScreens: readonly ScreenDefinition[] = [
+  {
+    name: 'CompanyDetails',
+    path: 'settings/company',
+    component: CompanyDetailsScreen,
+    minimumRole: 'admin',
+  },
+  {
+    name: 'FuelRates',
+    path: 'settings/fuel-rate',
+    component: FuelRatesScreen,
+    minimumRole: 'admin',
+  },
+  {
+    name: 'Depot',
+    path: 'settings/depot',
+    component: DepotScreen,
+    minimumRole: 'admin',
+  },
+];
