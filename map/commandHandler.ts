@@ -6,8 +6,8 @@ import type {TileMetadata} from './basemap/tileMetadata';
 import {sendEvent} from './bridge';
 import {createCamera} from './camera';
 import {createElement} from './createElement';
-import {drawLayers} from './drawLayers';
 import {createGestures} from './gestures';
+import {createLayerRenderer} from './layerRenderer';
 import {createDriverMarkers} from './markers/driverMarkers';
 import {createPointMarkers} from './markers/pointMarkers';
 import {createStopCallouts} from './markers/stopCallouts';
@@ -24,6 +24,7 @@ export function createCommandHandler(
 
   const camera = createCamera(map, tileMetadata);
   const gestures = createGestures(map, () => stopGroups);
+  const renderLayers = createLayerRenderer(map);
   const renderMarkers = createPointMarkers(map);
   const renderDrivers = createDriverMarkers(map);
   const renderCallouts = createStopCallouts(map);
@@ -33,7 +34,7 @@ export function createCommandHandler(
   );
 
   function redrawLayers(): void {
-    drawLayers(map, {
+    renderLayers({
       tileMetadata,
       options,
       polylines: scene.polylines,
@@ -50,6 +51,8 @@ export function createCommandHandler(
     map.once('idle', () =>
       sendEvent({type: 'idle', colorScheme: options.colorScheme}),
     );
+    // An unchanged style draws no frame, and `idle` follows only a frame.
+    map.triggerRepaint();
   }
 
   function updateScene(changes: Partial<MapScene>): void {

@@ -121,6 +121,8 @@ const LABELS: Label[] = [
     layout: {
       'text-font': [BOLD_FONT],
       'text-size': interpolateByZoom(1, [10, 12], [13, 16]),
+      'text-variable-anchor': ['center', 'top', 'bottom'],
+      'text-radial-offset': 1.2,
     },
     isLandmark: true,
   },

@@ -1,8 +1,10 @@
 import type {MapDriver} from '@/shared/map/scene';
+import {sortBy} from 'es-toolkit';
 import type {MapLibreMap} from 'maplibre-gl';
 import {sendEvent} from '../bridge';
 import {createElement} from '../createElement';
-import {createMarkerCollection, type RenderMarkers} from './markerCollection';
+import {chooseLabelSides} from './chooseLabelSides';
+import {createMarkerCollection} from './markerCollection';
 
 function createDriverButton(driverId: string): HTMLButtonElement {
   const button = createElement('button', 'driver-button');
@@ -34,13 +36,39 @@ function renderDriver(element: HTMLElement, driver: MapDriver): void {
   button.replaceChildren(label, createElement('span', 'symbol'));
 }
 
+function arrangeLabels(
+  map: MapLibreMap,
+  drivers: readonly MapDriver[],
+  elements: HTMLElement[],
+): void {
+  const anchors = sortBy(
+    elements.map((element, index) => {
+      const {x, y} = map.project(drivers[index].position);
+      return {element, x, y, widthPx: element.children[0].clientWidth};
+    }),
+    ['y'],
+  );
+  chooseLabelSides(anchors).forEach((side, index) => {
+    anchors[index].element.dataset.labelSide = side;
+  });
+}
+
 export function createDriverMarkers(
   map: MapLibreMap,
-): RenderMarkers<MapDriver> {
-  return createMarkerCollection<MapDriver>(map, {
+): (drivers: readonly MapDriver[]) => void {
+  const renderMarkers = createMarkerCollection<MapDriver>(map, {
     getId: driver => driver.id,
     getPosition: driver => driver.position,
     isAnimated: () => true,
     renderContent: renderDriver,
   });
+  let drivers: readonly MapDriver[] = [];
+  let elements: HTMLElement[] = [];
+  map.on('zoomend', () => arrangeLabels(map, drivers, elements));
+
+  return newDrivers => {
+    drivers = newDrivers;
+    elements = renderMarkers(drivers);
+    arrangeLabels(map, drivers, elements);
+  };
 }

@@ -15,8 +15,8 @@ interface MarkerRenderer<TItem> {
   renderContent(element: HTMLElement, item: TItem): void;
 }
 
-/** Adds, updates and removes markers so that they match `items`. */
-export type RenderMarkers<TItem> = (items: readonly TItem[]) => void;
+/** Adds, updates and removes markers so that they match `items`, and returns their elements. */
+export type RenderMarkers<TItem> = (items: readonly TItem[]) => HTMLElement[];
 
 interface MarkerEntry {
   marker: Marker;
@@ -66,21 +66,22 @@ export function createMarkerCollection<TItem>(
   const entries = new Map<string, MarkerEntry>();
   const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
 
-  function renderItem(item: TItem): void {
+  function renderItem(item: TItem): HTMLElement {
     const id = renderer.getId(item);
     const position = renderer.getPosition(item);
     const entry = entries.get(id) ?? addMarker(map, position);
     entries.set(id, entry);
-    renderer.renderContent(entry.marker.getElement(), item);
-    if (isEqual(position, entry.position)) {
-      return;
+    if (!isEqual(position, entry.position)) {
+      entry.position = position;
+      if (renderer.isAnimated(item) && !reducedMotionQuery.matches) {
+        animateMarker(entry);
+      } else {
+        entry.marker.setLngLat(position);
+      }
     }
-    entry.position = position;
-    if (renderer.isAnimated(item) && !reducedMotionQuery.matches) {
-      animateMarker(entry);
-    } else {
-      entry.marker.setLngLat(position);
-    }
+    const element = entry.marker.getElement();
+    renderer.renderContent(element, item);
+    return element;
   }
 
   return items => {
@@ -91,6 +92,6 @@ export function createMarkerCollection<TItem>(
         entries.delete(id);
       }
     }
-    items.forEach(renderItem);
+    return items.map(renderItem);
   };
 }

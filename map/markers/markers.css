@@ -141,6 +141,16 @@
   border-width: 3px;
 }
 
+[data-label-side='below'] .driver-button {
+  top: -15px;
+  bottom: auto;
+  padding: 26px 0 0;
+}
+
+[data-label-side='below'] .symbol {
+  top: 15px;
+}
+
 .driver-label {
   display: flex;
   align-items: center;

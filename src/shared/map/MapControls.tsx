@@ -2,6 +2,7 @@ import {useAndroidBackButton} from '@/shared/lib/useAndroidBackButton';
 import type {Disclosure} from '@/shared/lib/useDisclosure';
 import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
 import {IconButton} from '@/shared/ui/IconButton';
+import {useIsFocused} from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
@@ -22,7 +23,7 @@ interface MapControlsProps extends PropsWithChildren {
 
 function ExitFullScreenButton({onPress}: {onPress(): void}): React.JSX.Element {
   const {t} = useTranslation();
-  useAndroidBackButton(onPress);
+  useAndroidBackButton(onPress, useIsFocused());
   return (
     <IconButton
       variant="floating"

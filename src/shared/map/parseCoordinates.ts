@@ -15,7 +15,7 @@ const DECIMAL_PLACES = 6;
 const MINUTES_PER_DEGREE = 60;
 const SECONDS_PER_DEGREE = 3600;
 
-const LINK = /[a-z]+:\/\/|^geo:/i;
+const LINK = /:\/\/|\.[a-z]+\/|^geo:/i;
 /** Each captures a latitude and a longitude. Google's place comes before the centre of its view. */
 const LINK_COORDINATES = [
   /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
@@ -27,6 +27,8 @@ const ANGLE =
   /(-?\d+(?:\.\d+)?)(?: ?[°도] ?(\d+(?:\.\d+)?) ?['′’분](?: ?(\d+(?:\.\d+)?) ?["'′”초])?)?/g;
 const LONGITUDE_LABEL_FIRST =
   /(경도|동경|lng|lon|(?<![a-z])E(?![a-z])).*(위도|북위|lat|(?<![a-z])N(?![a-z]))/i;
+/** A road address such as 도곡로37길 127 also has two numbers, but neither has a fraction or a unit. */
+const FRACTION_OR_DEGREE_SIGN = /\d(\.\d| ?[°도])/;
 const SOUTH_OR_WEST = /남위|서경|(?<![a-z])[SW](?![a-z])/i;
 
 function readLinkPosition(link: string): Position | null {
@@ -43,7 +45,7 @@ function readTextPosition(text: string): Position | null {
       Number(minutes) / MINUTES_PER_DEGREE +
       Number(seconds) / SECONDS_PER_DEGREE,
   );
-  if (angles.length !== 2) {
+  if (angles.length !== 2 || !FRACTION_OR_DEGREE_SIGN.test(text)) {
     return null;
   }
   const [lat, lng] = LONGITUDE_LABEL_FIRST.test(text)

@@ -46,6 +46,8 @@ export function NativeMapFrame({
       onContentProcessDidTerminate={remountWebView}
       scrollEnabled={false}
       nestedScrollEnabled
+      overScrollMode="never"
+      setBuiltInZoomControls={false}
       style={{backgroundColor: 'transparent'}}
     />
   );

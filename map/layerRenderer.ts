@@ -20,7 +20,7 @@ interface LayerContent {
 }
 
 /** Declares the whole style. MapLibre applies only its difference from the current one. */
-export function drawLayers(
+function drawLayers(
   map: MapLibreMap,
   {tileMetadata, options, polylines, stopGroups}: LayerContent,
 ): void {
@@ -49,4 +49,32 @@ export function drawLayers(
       ...createStopLayers(stopGroups, colors),
     ],
   });
+}
+
+/** MapLibre has no style while its WebGL context is lost, so the latest content waits until it is restored. */
+export function createLayerRenderer(
+  map: MapLibreMap,
+): (content: LayerContent) => void {
+  let hasStyle = true;
+  let latestContent: LayerContent | null = null;
+
+  function drawLatestContent(): void {
+    if (hasStyle && latestContent) {
+      drawLayers(map, latestContent);
+    }
+  }
+
+  map.on('webglcontextlost', () => {
+    hasStyle = false;
+  });
+  map.on('webglcontextrestored', async () => {
+    await map.once('style.load');
+    hasStyle = true;
+    drawLatestContent();
+  });
+
+  return content => {
+    latestContent = content;
+    drawLatestContent();
+  };
 }
