@@ -35,13 +35,22 @@ export function createFakeLocation(
 ): FakeLocation {
   let position: Position = GANGNAM_STATION;
   let observer: LocationObserver | null = null;
+  let abortDelivery: (() => void) | null = null;
   const getNextFixTime = (): number => clock.getTime() + MS_PER_SECOND;
+
+  /** A killed app never finishes with its fix, but the drive goes on. */
+  function deliverFix(fix: GpsFix): Promise<void> {
+    return new Promise((resolve, reject) => {
+      abortDelivery = resolve;
+      Promise.resolve(observer?.onFix(fix)).then(resolve, reject);
+    });
+  }
 
   async function emitFixes(fixes: GpsFix[]): Promise<void> {
     for (const fix of fixes) {
       clock.advance(Math.max(0, fix.timestampMs - clock.getTime()));
       position = {lat: fix.lat, lng: fix.lng};
-      await observer?.onFix(fix);
+      await deliverFix(fix);
     }
   }
 
@@ -66,6 +75,7 @@ export function createFakeLocation(
       return () => {
         clearInterval(timer);
         observer = null;
+        abortDelivery?.();
       };
     },
     getPosition: () => position,

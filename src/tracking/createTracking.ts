@@ -2,6 +2,7 @@ import {
   createDriverRoutes,
   type DriverRoutes,
 } from '@/entities/route/model/driverRoutes';
+import {getActiveMember} from '@/shared/auth/watchActiveMember';
 import type {
   ClockAdapter,
   PhoneAdapters,
@@ -48,11 +49,10 @@ export function createTracking(
   phone: PhoneAdapters,
 ): Tracking {
   function canUploadPoints(): boolean {
-    const session = services.session.store.getState();
+    const member = getActiveMember(services.session.store.getState());
     return (
-      session.status === 'active' &&
-      session.member.locationConsent?.isGranted === true &&
-      !session.member.sharingPaused &&
+      member?.locationConsent?.isGranted === true &&
+      !member.sharingPaused &&
       !sharing.store.getState().isPaused
     );
   }

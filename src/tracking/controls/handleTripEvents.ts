@@ -60,9 +60,15 @@ export function handleTripEvents(
     }
   }
 
+  /** The process may be suspended after a background action, and the outbox closes at sign-out. */
+  async function stopAndSync(): Promise<void> {
+    await controls.requestStop();
+    await outbox.flush();
+  }
+
   async function runAction(actionId: NotificationActionId): Promise<void> {
     if (actionId === 'stopTrip') {
-      return controls.requestStop();
+      return stopAndSync();
     }
     // The action opens the app: Android starts a location service only from the foreground.
     await waitForState(
@@ -92,8 +98,7 @@ export function handleTripEvents(
       runAction(actionId).catch(showFailure),
     ),
     appState.subscribe(retryStartAfterSettings),
-    // What is not sent now waits for this user's next sign-in.
-    session.addSignOutTask(() => controls.requestStop().then(outbox.flush)),
+    session.addSignOutTask(stopAndSync),
     session.store.subscribe(handleSession),
     recordingStore.subscribe(({lastEndedTrip}, previous) => {
       if (lastEndedTrip && lastEndedTrip !== previous.lastEndedTrip) {

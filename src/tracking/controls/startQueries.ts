@@ -1,5 +1,6 @@
 import {describeRecordingTripsQuery} from '@/entities/trip/model/tripQueries';
 import {describeVehiclesQuery} from '@/entities/vehicle/model/vehiclesQuery';
+import {getActiveMember} from '@/shared/auth/watchActiveMember';
 import {isOnline} from '@/shared/connection/connectionService';
 import {waitForState} from '@/shared/lib/waitForState';
 import type {Services} from '@/shared/services/createServices';
@@ -19,7 +20,7 @@ export async function readActiveMember({
     session.store,
     ({status}) => status !== 'loading',
   );
-  return state.status === 'active' ? state.member : null;
+  return getActiveMember(state);
 }
 
 export async function readVehicles(

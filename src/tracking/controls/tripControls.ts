@@ -76,10 +76,8 @@ export function createTripControls(
 
     async requestStart(options = {}) {
       const member = await readActiveMember(services);
-      const {recording, lastVehicleId} = await waitForState(
-        recorder.store,
-        state => state.isRestored,
-      );
+      await recorder.restoreTrip();
+      const {recording, lastVehicleId} = recorder.store.getState();
       if (!member || recording) {
         return setPrompt(null);
       }

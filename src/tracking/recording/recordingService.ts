@@ -48,6 +48,7 @@ export function createRecordingService(
 
   return {
     store,
+    restoreTrip: async () => currentRecorder?.restoreTrip(),
     startTrip: async vehicle => currentRecorder?.startTrip(vehicle),
     stopTrip: async () => currentRecorder?.stopTrip(),
     addFix: async fix => currentRecorder?.addFix(fix),

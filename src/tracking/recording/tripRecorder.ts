@@ -37,6 +37,8 @@ interface RecorderDependencies {
 
 /** Records one user's trips. Calls take effect in order, and a repeated Start or Stop does nothing. */
 export interface TripRecorder {
+  /** Resumes or finishes the stored trip. It runs at launch, and a later call repeats it only if that failed. */
+  restoreTrip(): Promise<void>;
   /** `startTrip` and `stopTrip` reject, and change nothing, if storage fails. */
   startTrip(vehicle: Vehicle): Promise<void>;
   stopTrip(): Promise<void>;
@@ -100,7 +102,7 @@ export function createTripRecorder({
   const restoreTrip = memoizeUntilRejected(async () => {
     await waitForMember();
     const {draft, lastVehicleId} = await storage.load();
-    onChange({lastVehicleId});
+    onChange({lastVehicleId, hasStorageFailure: false});
     if (!draft || canResume(draft, clock.getTime())) {
       setDraft(draft);
     } else {
@@ -117,6 +119,8 @@ export function createTripRecorder({
   );
 
   return {
+    restoreTrip: () => runExclusive(restoreTrip),
+
     startTrip: vehicle =>
       runExclusive(async () => {
         // A stored trip that could not be read at launch must not be overwritten.

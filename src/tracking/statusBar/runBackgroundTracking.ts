@@ -27,6 +27,7 @@ export function runBackgroundTracking(
   let displayedStatus: DisplayedStatus | null = null;
   let isTracking = false;
   let finalSyncCount = 0;
+  let isDisposed = false;
 
   function buildNotification(
     states: PermissionStates,
@@ -93,7 +94,6 @@ export function runBackgroundTracking(
     runExclusive(displayStatus).catch(console.warn);
   }
 
-  let isDisposed = false;
   const subscriptions = [
     recordingStore,
     sharing.store,

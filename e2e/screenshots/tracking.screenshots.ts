@@ -1,0 +1,102 @@
+import {buildTrip} from '@dev/fixtures/builders';
+import {readStoredDocuments, saveDocuments} from '@tests/support/database';
+import {getDevPanel} from '../support/devPanel';
+import {expect, test} from '../support/fixtures';
+import {
+  captureState,
+  captureVariants,
+  seedTestCompany,
+} from '../support/screenshots';
+
+async function openDriverPhone(openApp) {
+  const {company, drivers, vehicles} = await seedTestCompany();
+  const [driver] = drivers;
+  const page = await openApp({user: driver, isPhone: true});
+  const getButton = name =>
+    page.getByRole('button', {name, exact: true}).last();
+  await expect(page.getByRole('button', {name: /차량 변경/})).toBeVisible();
+  return {
+    company,
+    driver,
+    drivers,
+    vehicles,
+    page,
+    getButton,
+    devPanel: getDevPanel(page),
+  };
+}
+
+test('trip recording', async ({openApp}) => {
+  const {driver, page, getButton, devPanel} = await openDriverPhone(openApp);
+  await captureVariants(page, 'trip-idle', driver);
+
+  await page.getByRole('button', {name: /차량 변경/}).click();
+  await captureState(page, 'trip-vehicle-sheet');
+  await page.getByRole('radio').first().click();
+
+  await devPanel.setSetting('While in use');
+  await getButton('운행 시작').click();
+  await captureState(page, 'trip-permission-sheet');
+  await getButton('앱을 켜 둔 채로 기록').click();
+  await expect(getButton('운행 종료')).toBeVisible();
+  await devPanel.drive('3.2 km');
+  await devPanel.setSetting('Location on', false);
+  await captureState(page, 'trip-location-off');
+
+  await devPanel.setSetting('Location on', true);
+  await devPanel.setSetting('Always');
+  await captureVariants(page, 'trip-recording', driver);
+
+  await getButton('운행 종료').click();
+  await captureVariants(page, 'trip-summary', driver);
+});
+
+test('trip on another phone', async ({openApp}) => {
+  const {company, driver, vehicles, page, getButton} =
+    await openDriverPhone(openApp);
+  await saveDocuments('trips', [
+    buildTrip({
+      companyId: company.id,
+      driverId: driver.id,
+      vehicleId: vehicles[0].id,
+      status: 'recording',
+      endedAt: null,
+    }),
+  ]);
+  await expect(getButton('운행 시작')).toBeDisabled();
+  await captureState(page, 'trip-other-phone');
+
+  await getButton('자세히').click();
+  await captureState(page, 'trip-other-phone-sheet');
+});
+
+test('outbox', async ({openApp}) => {
+  const {company, drivers, page, getButton, devPanel} =
+    await openDriverPhone(openApp);
+  const findRecordingTrip = async () =>
+    (await readStoredDocuments('trips', company.id)).find(
+      trip => trip.status === 'recording',
+    );
+  await getButton('운행 시작').click();
+  await expect.poll(findRecordingTrip).toBeDefined();
+  await devPanel.setSetting('Airplane mode', true);
+  await devPanel.drive('3.2 km');
+  await getButton('운행 종료').click();
+  await captureState(page, 'trip-summary-offline');
+  await getButton('완료').click();
+  await captureVariants(page, 'outbox-banner');
+
+  await getButton('전송 대기 1').click();
+  await captureState(page, 'outbox-sheet');
+
+  // The server refuses to finish another driver's trip.
+  await saveDocuments('trips', [
+    {...(await findRecordingTrip()), driverId: drivers[1].id},
+  ]);
+  await devPanel.setSetting('Airplane mode', false);
+  await expect(page.getByText('거부됨')).toHaveCount(2);
+  await captureVariants(page, 'outbox-refused');
+
+  await getButton('삭제').click();
+  await captureState(page, 'outbox-discard-sheet');
+});
