@@ -13,6 +13,15 @@ import {createPointMarkers} from './markers/pointMarkers';
 import {createStopCallouts} from './markers/stopCallouts';
 import {groupStops, type StopGroup} from './stops/groupStops';
 
+async function waitUntilDrawn(map: MapLibreMap): Promise<void> {
+  // An unchanged style draws no frame, and `idle` follows only a frame.
+  map.triggerRepaint();
+  // After a missing tile, `idle` fires while the tile's parent is still loading.
+  do {
+    await map.once('idle');
+  } while (!map.areTilesLoaded());
+}
+
 /** Returns the function that applies the app's commands to `map`. */
 export function createCommandHandler(
   map: MapLibreMap,
@@ -42,17 +51,14 @@ export function createCommandHandler(
     });
   }
 
-  function setOptions(newOptions: MapOptions): void {
+  async function setOptions(newOptions: MapOptions): Promise<void> {
     options = newOptions;
     applyPageOptions(map, options);
     gestures.setMode(options.mode);
     camera.setPadding(options.padding);
     redrawLayers();
-    map.once('idle', () =>
-      sendEvent({type: 'idle', colorScheme: options.colorScheme}),
-    );
-    // An unchanged style draws no frame, and `idle` follows only a frame.
-    map.triggerRepaint();
+    await waitUntilDrawn(map);
+    sendEvent({type: 'idle', colorScheme: options.colorScheme});
   }
 
   function updateScene(changes: Partial<MapScene>): void {
