@@ -2,6 +2,7 @@ import {useNow} from '@/shared/lib/useNow';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import type {Member} from '@domain/model/member';
 import {MS_PER_MINUTE} from '@domain/time/units';
+import {useMemo} from 'react';
 import {buildColumns} from './buildColumns';
 import {summarizeBoard, type BoardSummary} from './summarizeBoard';
 import type {BoardData} from './useBoardData';
@@ -28,9 +29,16 @@ export function useBoard(storedData: BoardData): BoardModel {
   const openScreen = useOpenScreen();
   const callApi = useSequentialApi();
   const settings = useDaySettings(storedData.day, callApi);
-  const data = {...storedData, day: settings.day};
-  const storedColumns = buildColumns(data, useNow(MS_PER_MINUTE));
-  const summary = summarizeBoard(data, storedColumns);
+  const now = useNow(MS_PER_MINUTE);
+  const data = useMemo(
+    () => ({...storedData, day: settings.day}),
+    [storedData, settings.day],
+  );
+  const storedColumns = useMemo(() => buildColumns(data, now), [data, now]);
+  const summary = useMemo(
+    () => summarizeBoard(data, storedColumns),
+    [data, storedColumns],
+  );
   const actions = useDraftActions(data.day, storedColumns, callApi);
   const selection = useBoardSelection(actions.columns);
   const date = data.day.serviceDate;
@@ -43,7 +51,7 @@ export function useBoard(storedData: BoardData): BoardModel {
     activeMembers: data.members.filter(member => member.active),
     canAutoDispatch:
       summary.workingCount > 0 && (summary.readyCount > 0 || summary.hasDraft),
-    openOrderImport: () => openScreen('Orders', {date}),
+    openOrderImport: () => openScreen('OrderImport', {date}),
     openExcludedOrders: () =>
       openScreen('Orders', {date, status: summary.excludedOrders[0].status}),
     openMembers: () => openScreen('Members'),

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import type {BoardColumn} from './boardColumn';
 
 export type BoardSheet =
@@ -50,7 +50,7 @@ export function useBoardSelection(
       setSheet({type: 'stop', orderId});
     },
     openSheet: setSheet,
-    closeSheet: useCallback(() => setSheet(null), []),
+    closeSheet: () => setSheet(null),
   };
 }
 

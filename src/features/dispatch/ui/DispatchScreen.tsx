@@ -1,5 +1,4 @@
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
 import {IconButton} from '@/shared/ui/IconButton';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
@@ -8,25 +7,9 @@ import {addDays} from '@domain/time/kst';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {useBoard} from '../model/useBoard';
-import type {BoardData} from '../model/useBoardData';
 import {useDispatchScreen} from '../model/useDispatchScreen';
+import {Board} from './Board';
 import {BoardSkeleton} from './BoardSkeleton';
-import {DragArea} from './drag/DragArea';
-import {PhoneBoard} from './PhoneBoard';
-import {BoardSheets} from './sheets/BoardSheets';
-import {WideBoard} from './WideBoard';
-
-function Board({data}: {data: BoardData}): React.JSX.Element {
-  const board = useBoard(data);
-  const Layout = useIsWideScreen() ? WideBoard : PhoneBoard;
-  return (
-    <DragArea onDrop={board.runAction}>
-      <Layout board={board} />
-      <BoardSheets board={board} />
-    </DragArea>
-  );
-}
 
 export function DispatchScreen(): React.JSX.Element {
   const {t} = useTranslation();

@@ -57,7 +57,6 @@ export const dispatch = {
       done: 'Finished',
       offDuty: 'Off',
     },
-    shortFigures: '{{stopCount, number}} · {{distanceKm}} km',
     endTime: 'ends {{time}}',
     lateCount: '{{value, number}} late',
     empty: 'Drag a stop to this driver',

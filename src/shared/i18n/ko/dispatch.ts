@@ -57,7 +57,6 @@ export const dispatch = {
       done: '완료',
       offDuty: '휴무',
     },
-    shortFigures: '{{stopCount, number}}곳 · {{distanceKm}} km',
     endTime: '{{time}} 종료',
     lateCount: '지연 {{value, number}}',
     empty: '배송지를 이 기사에게 끌어다 놓으세요',

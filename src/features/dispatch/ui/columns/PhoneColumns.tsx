@@ -1,6 +1,7 @@
 import {formatInteger} from '@/shared/i18n/formatters';
 import {Text} from '@/shared/ui/Text';
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import type {BoardColumn} from '../../model/boardColumn';
@@ -18,7 +19,17 @@ import {
 import {StopList} from './StopList';
 
 const ROW_HEIGHT_PX = 52;
-const MIN_TAB_WIDTH_PX = 83;
+const MIN_TAB_WIDTH_PX = 76;
+const TAB_PADDING_PX = 10;
+/** The mean width of a character in a tab's figures, which set the width of every tab. */
+const CHARACTER_WIDTH_PX = 6.6;
+
+function formatTabFigures(t: TFunction, {stops, route}: BoardColumn): string {
+  const stopCount = t('dispatch.stopCount', {count: stops.length});
+  return route
+    ? `${stopCount} · ${formatInteger(route.totalKm)} km`
+    : stopCount;
+}
 
 function ColumnTab({
   board,
@@ -28,7 +39,6 @@ function ColumnTab({
   const isDropTarget = useIsDropTarget(column.driverId);
   const isListed = column === board.listedColumn;
   const name = getColumnName(t, column);
-  const count = column.stops.length;
 
   return (
     <Pressable
@@ -49,12 +59,7 @@ function ColumnTab({
         {name}
       </Text>
       <Text numberOfLines={1} className="text-xs text-foregroundMuted">
-        {column.route
-          ? t('dispatch.route.shortFigures', {
-              stopCount: count,
-              distanceKm: formatInteger(column.route.totalKm),
-            })
-          : t('dispatch.stopCount', {count})}
+        {formatTabFigures(t, column)}
       </Text>
     </Pressable>
   );
@@ -62,14 +67,21 @@ function ColumnTab({
 
 /** A tab for each column, which is also its drop target, above the stops of the listed column. */
 export function PhoneColumns({board}: BoardProps): React.JSX.Element {
+  const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const column = board.listedColumn;
+  const characterCount = Math.max(
+    ...board.columns.map(tabColumn => formatTabFigures(t, tabColumn).length),
+  );
 
   return (
     <>
       <ColumnScroller
         board={board}
-        minWidthPx={MIN_TAB_WIDTH_PX * fontScale}
+        minWidthPx={Math.max(
+          MIN_TAB_WIDTH_PX,
+          characterCount * CHARACTER_WIDTH_PX * fontScale + TAB_PADDING_PX,
+        )}
         maxWidthPx={176}
         renderColumn={tabColumn => (
           <ColumnTab board={board} column={tabColumn} />

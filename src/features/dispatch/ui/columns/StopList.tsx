@@ -38,7 +38,7 @@ export function StopList({
   });
 
   return (
-    <View ref={viewportRef} collapsable={false} className="flex-1">
+    <View ref={viewportRef} testID="stop-list" className="flex-1">
       <FlatList
         ref={listRef}
         data={stops}

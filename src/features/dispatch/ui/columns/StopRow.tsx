@@ -79,8 +79,11 @@ export const StopRow = memo(function StopRow({
   return (
     <View
       testID="stop-row"
-      className="flex-row border-t border-outline"
-      style={{height: heightPx, opacity: isDragged ? 0.35 : 1}}>
+      className={cn(
+        'flex-row border-t border-outline',
+        isDragged && 'bg-control',
+      )}
+      style={{height: heightPx}}>
       <DragSource stop={stop} variant="row" isEnabled={isDraggable}>
         <View collapsable={false} className="flex-1">
           <Pressable
@@ -102,7 +105,7 @@ export const StopRow = memo(function StopRow({
               numberOfLines={1}
               className={cn(
                 'flex-1 lg:text-sm',
-                !isPending(stop) && 'text-foregroundMuted',
+                (isDragged || !isPending(stop)) && 'text-foregroundMuted',
               )}>
               {stop.label}
             </Text>
