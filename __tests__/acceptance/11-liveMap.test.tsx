@@ -7,10 +7,10 @@ import {waitUntil} from '@tests/support/waitUntil';
 it('shows the manager 1/3 and the new position after 10 s of driving from stop 1', async () => {
   const {admin, driver} = await createTestCompany();
   await savePublishedRoute(driver, {stopCount: 3});
-  const managerApp = await launchApp({user: admin});
-  await managerApp.openSection('Live map');
   const driverApp = await launchApp({user: driver});
   const {location, clock} = driverApp.device.phone;
+  const managerApp = await launchApp({user: admin});
+  await managerApp.openSection('Live map');
   await managerApp.findByText('Just now');
 
   await driverApp.press('Delivered');

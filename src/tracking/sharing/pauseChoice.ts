@@ -1,6 +1,6 @@
+import {updateOwnProfile} from '@/entities/member/model/updateOwnProfile';
 import {getActiveMember} from '@/shared/auth/watchActiveMember';
 import type {Services} from '@/shared/services/createServices';
-import {doc, updateDoc} from 'firebase/firestore';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 interface PauseChoiceState {
@@ -43,7 +43,7 @@ export function createPauseChoice(
   function sendChoice(isPaused: boolean): void {
     const choice = {isPaused};
     store.setState({unsentChoice: choice});
-    updateDoc(doc(firebase.firestore, 'members', memberId), {
+    updateOwnProfile(firebase.firestore, memberId, {
       sharingPaused: isPaused,
     }).then(() => {
       acknowledgedChoice = choice;
