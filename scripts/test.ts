@@ -1,4 +1,5 @@
 import {readTestPorts} from '@dev/emulators/readPorts';
+import {assertIndexesDeclared} from './emulators/assertIndexesDeclared';
 import {startEmulators} from './emulators/startEmulators';
 import {findChromiumPath} from './process/prerequisites';
 import {runCommand} from './process/runCommand';
@@ -15,4 +16,6 @@ runScript(async () => {
 
   await serveWebBuild(ports);
   await runCommand('playwright', ['test', '--project=e2e']);
+
+  await assertIndexesDeclared(ports);
 });

@@ -4,10 +4,6 @@ import {test as baseTest, expect} from '@playwright/test';
 import {TEST_PORTS} from '@tests/support/emulators';
 import {deleteApp} from 'firebase/app';
 
-// The browser and Firestore log refused requests and lost connections, which tests cause on purpose.
-const EXPECTED_CONSOLE_ERRORS =
-  /^Failed to load resource|Could not reach Cloud Firestore backend/;
-
 export async function signIn(page, user, password = TEST_PASSWORD) {
   const passwordInput = page.getByLabel(/^(Password|비밀번호)$/);
   await page.getByLabel(/^(E-mail|이메일)$/).fill(user.email);
