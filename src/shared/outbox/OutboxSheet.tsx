@@ -21,37 +21,37 @@ export function OutboxSheet({onClose}: {onClose(): void}): React.JSX.Element {
   );
   const isEmpty = items.length === 0;
 
+  if (itemToDiscard) {
+    return (
+      <ConfirmSheet
+        icon={Trash}
+        tone="error"
+        title={t('outbox.discard.title')}
+        message={t('outbox.discard.message', {
+          item: `${t(`outbox.operations.${itemToDiscard.name}`)} (${itemToDiscard.label})`,
+        })}
+        confirmTitle={t('outbox.discard.action')}
+        onConfirm={() => outbox.discard(itemToDiscard)}
+        onClose={() => setItemToDiscard(null)}
+      />
+    );
+  }
   return (
-    <>
-      <Sheet
-        icon={isEmpty ? CloudCheck : CloudUpload}
-        tone={isEmpty ? 'success' : 'warning'}
-        title={t('outbox.title')}
-        message={t(isEmpty ? 'outbox.empty' : 'outbox.message')}
-        onClose={onClose}>
-        <View className="gap-2">
-          {items.map(item => (
-            <OutboxItemCard
-              key={item.orderingKey}
-              operation={item}
-              onDiscard={() => setItemToDiscard(item)}
-            />
-          ))}
-        </View>
-      </Sheet>
-      {itemToDiscard && (
-        <ConfirmSheet
-          icon={Trash}
-          tone="error"
-          title={t('outbox.discard.title')}
-          message={t('outbox.discard.message', {
-            item: `${t(`outbox.operations.${itemToDiscard.name}`)} (${itemToDiscard.label})`,
-          })}
-          confirmTitle={t('outbox.discard.action')}
-          onConfirm={() => outbox.discard(itemToDiscard)}
-          onClose={() => setItemToDiscard(null)}
-        />
-      )}
-    </>
+    <Sheet
+      icon={isEmpty ? CloudCheck : CloudUpload}
+      tone={isEmpty ? 'success' : 'warning'}
+      title={t('outbox.title')}
+      message={t(isEmpty ? 'outbox.empty' : 'outbox.message')}
+      onClose={onClose}>
+      <View className="gap-2">
+        {items.map(item => (
+          <OutboxItemCard
+            key={item.orderingKey}
+            operation={item}
+            onDiscard={() => setItemToDiscard(item)}
+          />
+        ))}
+      </View>
+    </Sheet>
   );
 }
