@@ -1,3 +1,4 @@
+import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import type {Tone} from '@/shared/theme/tones';
 import type {
   Duplicate,
@@ -8,7 +9,6 @@ import type {
 import {MAX_TEXT_LENGTHS} from '@domain/orders/limits';
 import {compact, sortBy} from 'es-toolkit';
 import type {TFunction} from 'i18next';
-import {formatTimeWindow} from './formatOrder';
 
 const DUPLICATE_TONES: Record<Duplicate['type'], Tone> = {
   existingOrder: 'warning',

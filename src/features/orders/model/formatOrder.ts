@@ -1,20 +1,5 @@
-import type {DeliveryDetails, Order} from '@domain/model/order';
+import type {Order} from '@domain/model/order';
 import type {TFunction} from 'i18next';
-
-export function formatTimeWindow(
-  t: TFunction,
-  {windowStart, windowEnd}: Pick<DeliveryDetails, 'windowStart' | 'windowEnd'>,
-): string | null {
-  if (windowStart === windowEnd) {
-    return windowStart;
-  }
-  if (windowEnd === null) {
-    return t('orders.window.from', {time: windowStart});
-  }
-  return windowStart === null
-    ? t('orders.window.until', {time: windowEnd})
-    : `${windowStart}–${windowEnd}`;
-}
 
 /** A card has one line for the address, which the name of the capital would half fill. */
 export function shortenAddress(address: string): string {

@@ -1,3 +1,4 @@
+import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import {useMembers} from '@/entities/member/model/useMembers';
 import {MemberAvatar} from '@/entities/member/ui/MemberAvatar';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -13,7 +14,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
-import {formatTimeWindow} from '../../model/formatOrder';
 
 export function OrderFacts({order}: {order: Order}): React.JSX.Element {
   const {t} = useTranslation();

@@ -1,3 +1,4 @@
+import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import {OrderStatusTag} from '@/entities/order/ui/OrderStatusTag';
 import {Card} from '@/shared/ui/Card';
 import {Tag} from '@/shared/ui/Tag';
@@ -8,7 +9,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ListedOrder} from '../../model/filterOrders';
-import {formatTimeWindow, shortenAddress} from '../../model/formatOrder';
+import {shortenAddress} from '../../model/formatOrder';
 import {OverdueTag} from './OverdueTag';
 
 interface OrderCardProps {

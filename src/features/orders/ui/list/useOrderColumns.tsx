@@ -1,3 +1,4 @@
+import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import {OrderStatusTag} from '@/entities/order/ui/OrderStatusTag';
 import type {TableColumn} from '@/shared/ui/Table';
 import {Text} from '@/shared/ui/Text';
@@ -5,7 +6,7 @@ import {toKstTime, type KstDate} from '@domain/time/kst';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ListedOrder} from '../../model/filterOrders';
-import {formatTimeWindow, shortenAddress} from '../../model/formatOrder';
+import {shortenAddress} from '../../model/formatOrder';
 import {OverdueTag} from './OverdueTag';
 
 export function useOrderColumns(
