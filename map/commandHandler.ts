@@ -63,8 +63,12 @@ export function createCommandHandler(
 
   function updateScene(changes: Partial<MapScene>): void {
     scene = {...scene, ...changes};
-    renderMarkers(scene.markers);
-    renderDrivers(scene.drivers);
+    if (changes.markers) {
+      renderMarkers(changes.markers);
+    }
+    if (changes.drivers) {
+      renderDrivers(changes.drivers);
+    }
     if (changes.polylines || changes.stops) {
       stopGroups = groupStops(scene.stops);
       renderCallouts(stopGroups.filter(([stop]) => stop.isSelected));

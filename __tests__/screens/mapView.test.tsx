@@ -126,6 +126,16 @@ describe('MapView', () => {
     );
   });
 
+  it('hides the camera controls when a reloaded page fails', async () => {
+    const map = await renderMap(<MapView />);
+    await map.sendEvent({type: 'idle', colorScheme: 'light'});
+    const fitButton = map.getByRole('button', {name: 'Fit to view'});
+
+    await map.sendEvent({type: 'webGlUnavailable'});
+
+    expect(fitButton).not.toBeOnTheScreen();
+  });
+
   it('reports a page that is not ready after 30 s', async () => {
     jest.useFakeTimers({advanceTimers: true});
     const map = await renderMap(<MapView />);

@@ -1,31 +1,31 @@
 import {chooseLabelSides} from './chooseLabelSides';
 
-function buildAnchor(x, y) {
+function buildDot(x, y) {
   return {x, y, widthPx: 100};
 }
 
 describe('chooseLabelSides', () => {
   it('keeps labels above when they do not overlap', () => {
-    expect(chooseLabelSides([buildAnchor(0, 0), buildAnchor(100, 0)])).toEqual([
+    expect(chooseLabelSides([buildDot(0, 0), buildDot(100, 0)])).toEqual([
       'above',
       'above',
     ]);
   });
 
   it('moves the second of two overlapping labels below', () => {
-    expect(chooseLabelSides([buildAnchor(0, 0), buildAnchor(60, 10)])).toEqual([
+    expect(chooseLabelSides([buildDot(0, 0), buildDot(60, 10)])).toEqual([
       'above',
       'below',
     ]);
   });
 
-  it('keeps a label above when both sides are taken', () => {
-    const anchor = buildAnchor(0, 0);
+  it('gives a label no side when both sides are taken', () => {
+    const dot = buildDot(0, 0);
 
-    expect(chooseLabelSides([anchor, anchor, anchor])).toEqual([
+    expect(chooseLabelSides([dot, dot, dot])).toEqual([
       'above',
       'below',
-      'above',
+      'none',
     ]);
   });
 });

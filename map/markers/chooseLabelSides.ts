@@ -1,40 +1,41 @@
-/** A driver's label spans this range of pixels above or below its dot, as in markers.css. */
-const LABEL_OFFSETS_PX = {above: -41, below: 11};
-const LABEL_HEIGHT_PX = 30;
+/** From a driver's dot to the centre of its label, as in markers.css. */
+const LABEL_OFFSETS_PX = {above: -26, below: 26};
+const SIDES_BY_PREFERENCE = ['above', 'below'] as const;
+/** Labels may overlap each other's padding, but not each other's text. */
+const MIN_VERTICAL_DISTANCE_PX = 22;
+const MAX_HORIZONTAL_OVERLAP_PX = 12;
 
-type LabelSide = keyof typeof LABEL_OFFSETS_PX;
+type LabelSide = keyof typeof LABEL_OFFSETS_PX | 'none';
 
-/** A dot in pixels, and the width of its label. */
-interface LabelAnchor {
+/** A point in pixels, and the width of its label. */
+interface LabelPoint {
   x: number;
   y: number;
   widthPx: number;
 }
 
-interface PlacedLabel extends LabelAnchor {
-  side: LabelSide;
-}
-
-function areOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
-  const [firstTop, secondTop] = [first, second].map(
-    label => label.y + LABEL_OFFSETS_PX[label.side],
-  );
+function areOverlapping(first: LabelPoint, second: LabelPoint): boolean {
+  const horizontalOverlapPx =
+    (first.widthPx + second.widthPx) / 2 - Math.abs(first.x - second.x);
   return (
-    Math.abs(first.x - second.x) < (first.widthPx + second.widthPx) / 2 &&
-    Math.abs(firstTop - secondTop) < LABEL_HEIGHT_PX
+    horizontalOverlapPx > MAX_HORIZONTAL_OVERLAP_PX &&
+    Math.abs(first.y - second.y) < MIN_VERTICAL_DISTANCE_PX
   );
 }
 
-/** A label is above its dot, unless it overlaps an earlier label there and none below. */
-export function chooseLabelSides(anchors: LabelAnchor[]): LabelSide[] {
-  const placedLabels: PlacedLabel[] = [];
-  for (const anchor of anchors) {
-    const isFree = (side: LabelSide): boolean =>
-      !placedLabels.some(label => areOverlapping(label, {...anchor, side}));
-    placedLabels.push({
-      ...anchor,
-      side: !isFree('above') && isFree('below') ? 'below' : 'above',
-    });
-  }
-  return placedLabels.map(label => label.side);
+/** Returns, for each dot, the side on which its label covers no earlier label. */
+export function chooseLabelSides(dots: LabelPoint[]): LabelSide[] {
+  const placedLabels: LabelPoint[] = [];
+  return dots.map(dot => {
+    for (const side of SIDES_BY_PREFERENCE) {
+      const label = {...dot, y: dot.y + LABEL_OFFSETS_PX[side]};
+      if (
+        !placedLabels.some(placedLabel => areOverlapping(placedLabel, label))
+      ) {
+        placedLabels.push(label);
+        return side;
+      }
+    }
+    return 'none';
+  });
 }

@@ -41,15 +41,22 @@ function arrangeLabels(
   drivers: readonly MapDriver[],
   elements: HTMLElement[],
 ): void {
-  const anchors = sortBy(
+  const dots = sortBy(
     elements.map((element, index) => {
-      const {x, y} = map.project(drivers[index].position);
-      return {element, x, y, widthPx: element.children[0].clientWidth};
+      const {position, isSelected} = drivers[index];
+      const {x, y} = map.project(position);
+      return {
+        element,
+        isSelected,
+        x,
+        y,
+        widthPx: element.children[0].clientWidth,
+      };
     }),
-    ['y'],
+    [dot => (dot.isSelected ? 0 : 1), 'y'],
   );
-  chooseLabelSides(anchors).forEach((side, index) => {
-    anchors[index].element.dataset.labelSide = side;
+  chooseLabelSides(dots).forEach((side, index) => {
+    dots[index].element.dataset.labelSide = side;
   });
 }
 

@@ -176,7 +176,7 @@
   max-width: 96px;
 }
 
-.marker.selected {
+.marker:is(.selected, :hover, :focus-within) {
   z-index: 3;
 }
 
@@ -184,4 +184,24 @@
   box-shadow:
     0 0 0 2px var(--marker-color),
     0 3px 8px rgb(10 15 22 / 45%);
+}
+
+/* A label without room appears on hover or focus, and screen readers still read it. */
+[data-label-side='none']:not(:hover, :focus-within) {
+  z-index: 1;
+}
+
+[data-label-side='none']:not(:hover, :focus-within) .driver-label {
+  opacity: 0;
+}
+
+[data-label-side='none'] .driver-button {
+  pointer-events: none;
+}
+
+[data-label-side='none'] .symbol::after {
+  content: '';
+  position: absolute;
+  inset: -18px;
+  pointer-events: auto;
 }

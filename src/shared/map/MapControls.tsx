@@ -3,11 +3,11 @@ import type {Disclosure} from '@/shared/lib/useDisclosure';
 import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
 import {IconButton} from '@/shared/ui/IconButton';
 import {useIsFocused} from '@react-navigation/native';
+import Focus from 'lucide-react-native/icons/focus';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import Scan from 'lucide-react-native/icons/scan';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -63,7 +63,7 @@ export function MapControls({
       {canMoveCamera && mode === 'browse' && (
         <IconButton
           variant="floating"
-          icon={Scan}
+          icon={Focus}
           label={t('map.fit')}
           onPress={() => page.sendCommand({type: 'fit'})}
         />

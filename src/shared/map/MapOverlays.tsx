@@ -21,7 +21,7 @@ function Overlay({
   return (
     <View className="absolute inset-0 bg-control">
       <View
-        className="absolute items-center justify-center gap-2 px-6"
+        className="absolute items-center justify-center gap-1 px-14"
         style={padding}>
         {children}
       </View>

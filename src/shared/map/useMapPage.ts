@@ -63,6 +63,7 @@ export function useMapPage(handlers: MapEventHandlers): MapPage {
       case 'idle':
         return setDrawnColorScheme(event.colorScheme);
       case 'webGlUnavailable':
+        setDrawnColorScheme(null);
         return setFailure('webGlUnavailable');
       case 'stopPress':
         return handlers.onStopPress?.(event.stopIds);
