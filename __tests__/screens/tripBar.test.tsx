@@ -42,7 +42,7 @@ it('records in the vehicle that the driver picks', async () => {
   ]);
   await launchAs(driver);
 
-  await app.press(/Change vehicle/);
+  await app.press(/^Vehicle ?12가3456/);
   await app.press(/34나7812/, 'radio');
   await app.press('Start trip');
 

@@ -14,7 +14,7 @@ async function openDriverPhone(openApp) {
   const page = await openApp({user: driver, isPhone: true});
   const getButton = name =>
     page.getByRole('button', {name, exact: true}).last();
-  await expect(page.getByRole('button', {name: /차량 변경/})).toBeVisible();
+  await expect(page.getByRole('button', {name: /운행 차량/})).toBeVisible();
   return {
     company,
     driver,
@@ -30,7 +30,7 @@ test('trip recording', async ({openApp}) => {
   const {driver, page, getButton, devPanel} = await openDriverPhone(openApp);
   await captureVariants(page, 'trip-idle', driver);
 
-  await page.getByRole('button', {name: /차량 변경/}).click();
+  await page.getByRole('button', {name: /운행 차량/}).click();
   await captureState(page, 'trip-vehicle-sheet');
   await page.getByRole('radio').first().click();
 

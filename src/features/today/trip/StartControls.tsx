@@ -38,11 +38,6 @@ export function StartControls(): React.JSX.Element {
       <View className="flex-row items-center gap-3">
         <Pressable
           role="button"
-          aria-label={
-            vehicle
-              ? t('tracking.vehicle.change', {plate: vehicle.plate})
-              : t('tracking.vehicle.choose')
-          }
           onPress={picker.open}
           className="min-h-[60px] flex-1 justify-center active:opacity-60">
           <Text className="text-xs font-medium text-foregroundMuted">

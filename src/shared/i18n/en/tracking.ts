@@ -9,7 +9,6 @@ export const tracking = {
   vehicle: {
     label: 'Vehicle',
     choose: 'Choose vehicle',
-    change: 'Change vehicle: {{plate}}',
     empty:
       'There are no vehicles yet. You can record trips once an admin has added one.',
   },

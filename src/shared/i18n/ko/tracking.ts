@@ -9,7 +9,6 @@ export const tracking = {
   vehicle: {
     label: '운행 차량',
     choose: '차량 선택',
-    change: '차량 변경: {{plate}}',
     empty:
       '등록된 차량이 없습니다. 관리자가 차량을 등록하면 운행을 기록할 수 있습니다.',
   },
