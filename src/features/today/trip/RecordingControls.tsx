@@ -37,7 +37,7 @@ export function RecordingControls({
               : t('tracking.searchingSignal')}
           </Text>
         </View>
-        <Text className="font-medium text-foregroundMuted">
+        <Text className="text-sm font-medium leading-9 text-foregroundMuted">
           <Text className="text-2xl font-bold">
             {formatKmValue(distanceKm)}
           </Text>
@@ -49,7 +49,7 @@ export function RecordingControls({
         icon={Square}
         variant="danger"
         size="large"
-        className="min-w-[46%]"
+        className="min-w-[44%]"
         isLoading={stop.isRunning}
         onPress={stop.run}
       />

@@ -54,7 +54,7 @@ export function StartControls(): React.JSX.Element {
           title={t('tracking.start')}
           icon={Play}
           size="large"
-          className="min-w-[46%]"
+          className="min-w-[44%]"
           isDisabled={tripOfOtherPhone !== null}
           isLoading={start.isRunning}
           onPress={start.run}
