@@ -75,6 +75,12 @@ it('shows nothing as pending if storage fails', async () => {
   expect(getState().pendingOperations).toEqual([]);
 });
 
+it('stores nothing for a user who is not signed in', async () => {
+  await expect(
+    app.services.outbox.enqueueWithRecords('previous-user', [], {}),
+  ).rejects.toThrow('must be the signed-in user');
+});
+
 describe('a refused operation', () => {
   beforeEach(async () => {
     await enqueueNote(missingTrip, 'refused');

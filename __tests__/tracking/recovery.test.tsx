@@ -1,3 +1,4 @@
+import {buildOperationFields} from '@dev/fixtures/buildOperationFields';
 import {MS_PER_MINUTE} from '@domain/time/units';
 import {readStoredDocuments} from '@tests/support/database';
 import {
@@ -5,12 +6,13 @@ import {
   startRecorder,
   waitForSync,
 } from '@tests/support/recording';
+import {createTestClient} from '@tests/support/testClient';
 
-let company, device, phone, tripId;
+let company, driver, device, phone, tripId;
 
 beforeEach(async () => {
   const context = await setUpRecorder();
-  ({company, device, phone} = context);
+  ({company, driver, device, phone} = context);
   await context.app.requestStart();
   ({tripId} = context.app.getRecording());
   await phone.location.drive({distanceM: 2000});
@@ -62,6 +64,22 @@ it('uploads every stored point of a recovered trip', async () => {
   const {path} = await app.services.callApi('getTripTrack', {tripId});
 
   expect(path).toHaveLength(41);
+});
+
+it('logs a trip that another phone cleared in the meantime', async () => {
+  const app = await startRecorder(device);
+  await waitForSync(app);
+  const otherPhone = await createTestClient(driver);
+  await otherPhone.callApi('discardTrip', {
+    ...buildOperationFields(driver),
+    tripId,
+  });
+
+  await app.requestStop();
+
+  expect(await readSyncedTrips(app)).toMatchObject([
+    {status: 'finished', deleted: false, distanceKm: 2},
+  ]);
 });
 
 it('keeps the stored trip if the keychain cannot be read at launch', async () => {

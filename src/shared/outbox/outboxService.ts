@@ -27,8 +27,12 @@ export interface OutboxService {
   store: StoreApi<OutboxState>;
   /** Resolves once the request is stored, and rejects if it could not be. */
   enqueue(request: OutboxRequest): Promise<void>;
-  /** Stores `requests` and the user's `records` in one write, so that process death leaves both or neither. */
+  /**
+   * Stores `requests` and the user's `records` in one write, so that process death leaves both or neither.
+   * It rejects if `ownerUid` is no longer signed in.
+   */
   enqueueWithRecords(
+    ownerUid: string,
     requests: OutboxRequest[],
     records: UserRecords,
   ): Promise<void>;
@@ -39,6 +43,7 @@ export interface OutboxService {
 }
 
 interface UserOutbox {
+  ownerUid: string;
   queue: OutboxQueue;
   sender: OutboxSender;
   close(): void;
@@ -66,6 +71,7 @@ export function createOutboxService({
     );
     void sender.sendDueOperations();
     return {
+      ownerUid,
       queue,
       sender,
       close() {
@@ -77,12 +83,13 @@ export function createOutboxService({
   }
 
   async function updateQueue(
+    ownerUid: string | undefined,
     update: (queue: OutboxQueue) => Promise<void>,
   ): Promise<void> {
-    if (!userOutbox) {
+    if (!userOutbox || userOutbox.ownerUid !== ownerUid) {
       throw new ApiError(
         'unauthenticated',
-        'the outbox needs a signed-in user',
+        `ownerUid (${ownerUid}) must be the signed-in user`,
       );
     }
     const {queue, sender} = userOutbox;
@@ -97,10 +104,12 @@ export function createOutboxService({
 
   return {
     store,
-    enqueue: request => updateQueue(queue => queue.add([request], {})),
-    enqueueWithRecords: (requests, records) =>
-      updateQueue(queue => queue.add(requests, records)),
-    discard: operation => updateQueue(queue => queue.remove(operation)),
+    enqueue: request =>
+      updateQueue(auth.currentUser?.uid, queue => queue.add([request], {})),
+    enqueueWithRecords: (ownerUid, requests, records) =>
+      updateQueue(ownerUid, queue => queue.add(requests, records)),
+    discard: operation =>
+      updateQueue(operation.ownerUid, queue => queue.remove(operation)),
     flush: () =>
       Promise.race([
         userOutbox?.sender.sendDueOperations(),

@@ -1,6 +1,6 @@
 import type {OutboxRequest} from '@/shared/outbox/outboxOperation';
-import type {OutboxService} from '@/shared/outbox/outboxService';
-import type {UserRecords, UserStorage} from '@/shared/outbox/userStorage';
+import type {UserRecords} from '@/shared/outbox/userStorage';
+import type {Services} from '@/shared/services/createServices';
 import type {TrackPoint} from '@domain/model/track';
 import {range, sortBy} from 'es-toolkit';
 import type {TripDraft} from './tripDraft';
@@ -29,9 +29,10 @@ export interface DraftStorage {
 }
 
 export function createDraftStorage(
-  userStorage: UserStorage,
-  outbox: OutboxService,
+  {outbox, getUserStorage}: Services,
+  ownerUid: string,
 ): DraftStorage {
+  const userStorage = getUserStorage(ownerUid);
   let storedPoints: TrackPoint[] = [];
   let pointRecordCount = 0;
 
@@ -78,7 +79,7 @@ export function createDraftStorage(
     async saveDraft(draft, requests) {
       const records = buildChangedRecords(draft);
       await (requests.length > 0
-        ? outbox.enqueueWithRecords(requests, records)
+        ? outbox.enqueueWithRecords(ownerUid, requests, records)
         : userStorage.writeRecords(records));
       storedPoints = draft.unqueuedPoints;
       pointRecordCount = Math.max(pointRecordCount, storedPoints.length);
@@ -90,7 +91,9 @@ export function createDraftStorage(
         draft: null,
         pointCount: 0,
       };
-      await outbox.enqueueWithRecords(requests, {[HEADER_NAME]: header});
+      await outbox.enqueueWithRecords(ownerUid, requests, {
+        [HEADER_NAME]: header,
+      });
       // The trip is saved by now. If this fails, the end of the next trip removes the records.
       await userStorage
         .removeRecords(

@@ -16,16 +16,17 @@ export interface RecordingService extends TripRecorder {
 }
 
 export function createRecordingService(
-  {firebase, session, outbox, connection, getUserStorage}: Services,
+  services: Services,
   clock: ClockAdapter,
   canUploadPoints: () => boolean,
 ): RecordingService {
+  const {firebase, session, connection} = services;
   const store = createStore<RecordingState>(() => INITIAL_RECORDING_STATE);
   let currentRecorder: TripRecorder | null = null;
 
   function createUserRecorder(uid: string): TripRecorder {
     const recorder = createTripRecorder({
-      storage: createDraftStorage(getUserStorage(uid), outbox),
+      storage: createDraftStorage(services, uid),
       clock,
       isOnline: () => isOnline(connection.store.getState()),
       waitForMember: () =>
