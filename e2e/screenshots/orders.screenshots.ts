@@ -92,9 +92,17 @@ test('order list', async ({openApp}) => {
   await captureState(page, 'orders-no-match');
   await pressButton(page, '검색 닫기');
 
+  await page.route('**/Listen/**', () => undefined);
+  await pressButton(page, '다음 날');
+  await captureState(page, 'orders-loading');
+  await pressButton(page, '이전 날');
+
   await page.context().setOffline(true);
   await expect(page.getByText(/^오프라인/)).toBeVisible();
   await captureState(page, 'orders-offline');
+  await pressButton(page, '다음 날');
+  await expect(page.getByText('불러오지 못했습니다')).toBeVisible();
+  await captureState(page, 'orders-error');
 });
 
 test('orders that need a location', async ({openApp}) => {
@@ -139,10 +147,17 @@ test('order form', async ({openApp}) => {
   await captureVariants(page, 'order-form-error', admin);
 
   await page.getByLabel('주소').fill('서울 강남구 선릉로 668, 2층');
-  await page.getByLabel('종료 시간', {exact: true}).fill('16:00');
+  await page.getByLabel('희망 종료 시간', {exact: true}).fill('16:00');
   await pressButton(page, '저장');
   await expect(page.getByText('진행 내역')).toBeVisible();
   await captureState(page, 'order-created');
+
+  await pressButton(page, '계속 추가');
+  await page.getByLabel('받는 분').fill('새봄약국');
+  await page.getByLabel('주소').fill('서초역 근처 새봄빌딩');
+  await pressButton(page, '저장');
+  await expect(page.getByText('주소를 찾지 못했습니다')).toBeVisible();
+  await captureState(page, 'order-created-without-location');
 });
 
 test('order import', async ({openApp}) => {

@@ -22,7 +22,8 @@ export interface PreviewRow {
   id: string;
   rowNumber: number;
   title: string;
-  details: string[];
+  address?: string;
+  details?: string;
   remark: {text: string; tone: Tone} | null;
 }
 
@@ -34,7 +35,6 @@ function describeError(
     id: String(rowNumber),
     rowNumber,
     title: excerpt,
-    details: [],
     remark: {
       text: t(`orders.import.rowErrors.${errorCode}`, MAX_TEXT_LENGTHS),
       tone: 'error',
@@ -44,7 +44,7 @@ function describeError(
 
 function describeOrder(t: TFunction, order: PreviewOrder): PreviewRow {
   const {rowNumber, duplicate} = order;
-  const extraText = compact([
+  const details = compact([
     order.phoneNumber,
     formatTimeWindow(t, order),
     order.instructions,
@@ -53,7 +53,8 @@ function describeOrder(t: TFunction, order: PreviewOrder): PreviewRow {
     id: String(rowNumber),
     rowNumber,
     title: order.label,
-    details: compact([order.address, extraText]),
+    address: order.address,
+    details,
     remark: duplicate && {
       text: t(`orders.import.duplicates.${duplicate.type}`, {
         replace: duplicate,

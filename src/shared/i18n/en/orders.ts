@@ -49,7 +49,7 @@ export const orders = {
     edit: 'Edit order',
     added: 'Order added',
     labelPlaceholder: 'Name or business',
-    addressPlaceholder: '서울 중구 세종대로 110, 3층',
+    addressPlaceholder: 'e.g. 서울 중구 세종대로 110, 3층',
     optional: 'Optional',
     assignedNotice:
       'This order is on a route, and its driver gets your changes at once. A new date, or an address that cannot be found, takes it off the route.',
@@ -138,6 +138,11 @@ export const orders = {
     skipDuplicates_one: 'Skip {{count, number}} likely duplicate',
     skipDuplicates_other: 'Skip {{count, number}} likely duplicates',
     duplicatesHint: 'The recipient and address are the same.',
+    table: {
+      row: 'Row',
+      details: 'Phone, time and instructions',
+      remark: 'To check',
+    },
     rowNumber: 'Row {{rowNumber}}',
     saving: 'Adding orders',
     submit_one: 'Add {{count, number}} order',

@@ -3,7 +3,6 @@ import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
-import {ScrollContent} from '@/shared/ui/ScrollContent';
 import type {Order} from '@domain/model/order';
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,9 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {DeleteOrdersSheet} from '../DeleteOrdersSheet';
 import {OrderLoader} from '../OrderLoader';
 import {CreatedOrderBar, RescheduleBar} from './OrderBottomBars';
-import {OrderFacts} from './OrderFacts';
-import {OrderSummary} from './OrderSummary';
-import {OrderTimeline} from './OrderTimeline';
+import {OrderDetailContent} from './OrderDetailContent';
 
 function OrderActions({order}: {order: Order}): React.JSX.Element {
   const {t} = useTranslation();
@@ -58,11 +55,7 @@ export function OrderDetailScreen(): React.JSX.Element {
           actions={
             order.status !== 'delivered' && <OrderActions order={order} />
           }>
-          <ScrollContent>
-            <OrderSummary order={order} />
-            <OrderFacts order={order} />
-            <OrderTimeline events={order.events} />
-          </ScrollContent>
+          <OrderDetailContent order={order} />
           {origin === 'create' ? (
             <CreatedOrderBar order={order} />
           ) : (

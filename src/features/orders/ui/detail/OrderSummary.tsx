@@ -12,7 +12,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MissingLocationCard} from '../location/MissingLocationCard';
 
-export function OrderSummary({order}: {order: Order}): React.JSX.Element {
+interface OrderSummaryProps {
+  order: Order;
+  /** Sets the map's height. */
+  mapClassName: string;
+}
+
+export function OrderSummary({
+  order,
+  mapClassName,
+}: OrderSummaryProps): React.JSX.Element {
   const {t} = useTranslation();
   const openScreen = useOpenScreen();
   const position = getOrderPosition(order);
@@ -25,7 +34,7 @@ export function OrderSummary({order}: {order: Order}): React.JSX.Element {
         {position && (
           <MapView
             mode="static"
-            className="h-56"
+            className={mapClassName}
             markers={[{id, kind: 'pin', position}]}
           />
         )}

@@ -3,17 +3,15 @@ import {BottomBar} from '@/shared/ui/BottomBar';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
 import {MAX_ORDERS_PER_REQUEST} from '@domain/orders/limits';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
-import {buildPreviewRows} from '../../model/buildPreviewRows';
+import {View} from 'react-native';
 import type {ImportDraft} from '../../model/useImportPreview';
 import {useImportSubmission} from '../../model/useImportSubmission';
 import type {OrderImportScreenModel} from '../../model/useOrderImportScreen';
 import {CountProgress} from '../CountProgress';
 import {ColumnMappingStep} from './ColumnMappingStep';
 import {ImportSummary} from './ImportSummary';
-import {PreviewRowCard} from './PreviewRowCard';
+import {PreviewRowList} from './PreviewRowList';
 import {SheetSelect} from './SheetSelect';
 
 interface ImportPreviewStepProps {
@@ -28,10 +26,6 @@ export function ImportPreviewStep({
   const {t} = useTranslation();
   const submission = useImportSubmission(draft, model.finishImport);
   const columnEditor = useDisclosure();
-  const rows = useMemo(
-    () => buildPreviewRows(t, draft.preview),
-    [t, draft.preview],
-  );
   const count = submission.selectedOrders.length;
   const errorMessage = submission.errorMessage ?? model.errorMessage;
 
@@ -46,22 +40,14 @@ export function ImportPreviewStep({
   }
   return (
     <>
-      <FlatList
-        data={rows}
-        renderItem={({item}) => <PreviewRowCard row={item} />}
-        tabIndex={0}
-        contentContainerClassName="w-full max-w-2xl self-center p-4"
-        ListHeaderComponent={
-          <View className="gap-3 pb-3">
-            <SheetSelect draft={draft} model={model} />
-            <ImportSummary
-              draft={draft}
-              submission={submission}
-              onEditColumns={columnEditor.open}
-            />
-          </View>
-        }
-      />
+      <PreviewRowList preview={draft.preview}>
+        <SheetSelect draft={draft} model={model} />
+        <ImportSummary
+          draft={draft}
+          submission={submission}
+          onEditColumns={columnEditor.open}
+        />
+      </PreviewRowList>
       <BottomBar>
         {errorMessage !== null && <Notice message={errorMessage} />}
         {submission.isSubmitting && count > MAX_ORDERS_PER_REQUEST && (

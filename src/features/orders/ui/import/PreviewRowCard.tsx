@@ -1,13 +1,14 @@
 import {Card} from '@/shared/ui/Card';
 import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
+import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {PreviewRow} from '../../model/buildPreviewRows';
 
 export function PreviewRowCard({row}: {row: PreviewRow}): React.JSX.Element {
   const {t} = useTranslation();
-  const {rowNumber, title, details, remark} = row;
+  const {rowNumber, title, address, details, remark} = row;
   return (
     <Card className="mb-2 gap-0.5 py-3">
       <View className="flex-row items-baseline gap-3">
@@ -18,7 +19,7 @@ export function PreviewRowCard({row}: {row: PreviewRow}): React.JSX.Element {
           {t('orders.import.rowNumber', {rowNumber})}
         </Text>
       </View>
-      {details.map((detail, index) => (
+      {compact([address, details]).map((detail, index) => (
         <Text
           key={index}
           numberOfLines={2}
