@@ -19,6 +19,7 @@ test('a simulated phone keeps its trip and its queue across reloads in airplane 
   await devPanel.drive('3.2 km');
   await page.reload();
   await expect(stopButton).toBeVisible();
+  expect(await readStoredDocument('live', driver.id)).toBeUndefined();
   await devPanel.pressNotificationAction('Stop trip');
   await expect(page.getByText('Trip saved')).toBeVisible();
   await page.reload();

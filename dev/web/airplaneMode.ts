@@ -9,6 +9,20 @@ export interface AirplaneMode {
   connectivity: ConnectivityAdapter;
 }
 
+/** Callables use fetch; Firestore's transactions use XMLHttpRequest, even while its network is disabled. */
+function blockRequestsWhile(isBlocked: () => boolean): void {
+  // A request for a blob that does not exist fails as one without a network does.
+  const failingUrl = `blob:${location.origin}/airplane-mode`;
+  const fetchOnline = window.fetch.bind(window);
+  window.fetch = (input, init) =>
+    fetchOnline(isBlocked() ? failingUrl : input, init);
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    override open(method: string, url: string | URL): void {
+      super.open(method, isBlocked() ? failingUrl : url);
+    }
+  };
+}
+
 /** Cuts the tab off from the emulators. The app itself enables Firestore again when it reconnects. */
 export function createAirplaneMode(firestore: Firestore): AirplaneMode {
   const store = createStore<boolean>(() => false);
@@ -16,12 +30,7 @@ export function createAirplaneMode(firestore: Firestore): AirplaneMode {
   const reportConnectivity = (): void =>
     connectivity.setIsConnected(navigator.onLine && !store.getState());
 
-  const fetchOnline = window.fetch.bind(window);
-  window.fetch = (input, init) =>
-    store.getState()
-      ? Promise.reject(new TypeError('airplane mode is on'))
-      : fetchOnline(input, init);
-
+  blockRequestsWhile(store.getState);
   webConnectivity.subscribe(reportConnectivity);
   store.subscribe(isEnabled => {
     if (isEnabled) {

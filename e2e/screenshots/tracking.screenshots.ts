@@ -100,3 +100,11 @@ test('outbox', async ({openApp}) => {
   await getButton('삭제').click();
   await captureState(page, 'outbox-discard-sheet');
 });
+
+test('phone simulator', async ({openApp}) => {
+  const {page, getButton} = await openDriverPhone(openApp);
+  await getButton('운행 시작').click();
+  await getButton('Simulator').click();
+  await expect(page.getByRole('button', {name: '운행 종료'})).toHaveCount(2);
+  await page.screenshot({path: 'screenshots/phone-simulator.png'});
+});
