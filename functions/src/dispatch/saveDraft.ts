@@ -1,19 +1,16 @@
 import {isPending} from '@domain/deliveries/progress';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
+import {appendUndoStep} from '@domain/dispatch/board/appendUndoStep';
 import {
   findDriverRoute,
-  listOrderIds,
   type BoardState,
 } from '@domain/dispatch/board/boardState';
 import {buildDraftRoute} from '@domain/dispatch/board/draftRoute';
-import type {DispatchDay, UndoStep} from '@domain/model/dispatchDay';
-import {isEqual, pick, uniq} from 'es-toolkit';
+import type {DispatchDay} from '@domain/model/dispatchDay';
+import {isEqual} from 'es-toolkit';
 import {runTransaction} from '../database/database';
 import {writeRouteDocuments} from '../routes/writeRouteDocuments';
 import {assertVersion, readDay, writeDay} from './dispatchDay';
-
-/** Ten steps of 2,000 order ids each fit in one document. */
-const MAX_UNDO_STEP_COUNT = 10;
 
 type DraftFields = Partial<
   Pick<DispatchDay, 'unassignedOrderIds' | 'pairBiases' | 'undoSteps'>
@@ -49,7 +46,7 @@ export function saveDraftChange(
   routes: readonly RouteWithStops[],
   fields: DraftFields = {},
 ): Promise<{version: number}> {
-  const {day, publishedRoutes} = state;
+  const {publishedRoutes} = state;
   const differsFromPublished = (route: RouteWithStops): boolean =>
     !isEqual(
       listPendingOrderIds(route),
@@ -59,19 +56,8 @@ export function saveDraftChange(
   const draftRoutes = routes
     .filter(differsFromPublished)
     .map(route => buildDraftRoute(route, now));
-
-  const undoStep: UndoStep = {
-    driverIds: uniq(
-      [...state.draftRoutes, ...draftRoutes].map(route => route.driverId),
-    ),
-    routes: state.draftRoutes.map(route => ({
-      ...pick(route, ['driverId', 'startPosition', 'startedAt']),
-      orderIds: listOrderIds([route]),
-    })),
-    unassignedOrderIds: day.unassignedOrderIds,
-  };
   return replaceDraftRoutes(state, draftRoutes, {
     ...fields,
-    undoSteps: [...day.undoSteps, undoStep].slice(-MAX_UNDO_STEP_COUNT),
+    undoSteps: appendUndoStep(state, draftRoutes),
   });
 }

@@ -1,3 +1,4 @@
+import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import {Button} from '@/shared/ui/Button';
 import {ListGroup, ListRow} from '@/shared/ui/ListRow';
 import {Notice} from '@/shared/ui/Notice';
@@ -32,7 +33,8 @@ interface StopSheetProps extends BoardProps {
 function StopDetails({column, stop}: StopSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const name = getColumnName(t, column);
-  const {seq, eta, windowStart, windowEnd} = stop;
+  const {seq, eta} = stop;
+  const timeWindow = formatTimeWindow(t, stop);
   const minutes = Math.ceil(stop.latenessMs / MS_PER_MINUTE);
   return (
     <ListGroup>
@@ -51,11 +53,8 @@ function StopDetails({column, stop}: StopSheetProps): React.JSX.Element {
           }
         />
       )}
-      {(windowStart ?? windowEnd) !== null && (
-        <ListRow
-          title={t('dispatch.stop.window')}
-          value={`${windowStart ?? ''}–${windowEnd ?? ''}`}
-        />
+      {timeWindow !== null && (
+        <ListRow title={t('dispatch.stop.window')} value={timeWindow} />
       )}
     </ListGroup>
   );
