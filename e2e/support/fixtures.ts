@@ -3,6 +3,7 @@ import {TEST_PASSWORD} from '@dev/fixtures/testLogins';
 import {test as baseTest, expect} from '@playwright/test';
 import {TEST_PORTS} from '@tests/support/emulators';
 import {deleteApp} from 'firebase/app';
+import {recordPageErrors} from './recordPageErrors';
 
 export async function signIn(page, user, password = TEST_PASSWORD) {
   const passwordInput = page.getByLabel(/^(Password|비밀번호)$/);
@@ -34,15 +35,7 @@ export const test = baseTest.extend({
           );
         }
         const page = await context.newPage();
-        page.on('pageerror', error => errors.push(error.message));
-        page.on('console', message => {
-          if (
-            message.type() === 'error' &&
-            !EXPECTED_CONSOLE_ERRORS.test(message.text())
-          ) {
-            errors.push(message.text());
-          }
-        });
+        recordPageErrors(page, errors);
         await page.goto(path);
         if (user) {
           await signIn(page, user);

@@ -1,3 +1,4 @@
+import {StorageError} from '@/shared/outbox/storageError';
 import {ApiError} from '@domain/api/errors';
 import type {TFunction} from 'i18next';
 
@@ -5,6 +6,9 @@ import type {TFunction} from 'i18next';
 export function getErrorMessage(t: TFunction, error: unknown): string {
   if (error instanceof ApiError) {
     return t(`errors.${error.errorCode}`, error.params);
+  }
+  if (error instanceof StorageError) {
+    return t('outbox.storageFailed');
   }
   console.warn(error);
   return t('errors.unexpected');

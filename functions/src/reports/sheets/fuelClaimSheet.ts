@@ -7,8 +7,10 @@ import {
   createDateCell,
   createHeaderCell,
   createNumberCell,
+  createRemarksCell,
   createRow,
   createSumCell,
+  createTableRow,
   createTextCell,
   createTitleCell,
   getRowRange,
@@ -27,7 +29,7 @@ const COLUMN_TITLES = [
   '비고',
   '업무 거리(㎞)',
 ];
-const COLUMN_WIDTHS = [18, 15, 20, 20, 22, 16];
+const COLUMN_WIDTHS = [16, 14, 16, 16, 20, 14];
 const LABEL_STYLE = {
   columnSpan: COLUMN_TITLES.length - 1,
   fontWeight: 'bold',
@@ -72,14 +74,14 @@ function buildHeading(
 }
 
 function buildTripRow(trip: ReportTrip, plate: string | undefined): Row {
-  return [
+  return createTableRow(COLUMN_WIDTHS, [
     createDateCell(trip.startedAt),
     createTextCell(plate),
     createTextCell(trip.originLabel),
     createTextCell(trip.destLabel),
-    createTextCell(trip.note, {align: 'left'}),
+    createRemarksCell(trip.note),
     createNumberCell(trip.distanceKm, KM_FORMAT),
-  ];
+  ]);
 }
 
 function buildFooter(

@@ -9,14 +9,15 @@ import type {ReportContext} from '../readReportContext';
 import {
   createHeaderCell,
   createNumberCell,
+  createRemarksCell,
   createRow,
   createSumCell,
+  createTableRow,
   createTextCell,
   createTitleCell,
   getRowRange,
   KM_FORMAT,
   KRW_FORMAT,
-  ROW_HEIGHT,
 } from '../workbook/cells';
 import type {ReportSheet} from '../workbook/writeWorkbook';
 import {buildPartialNoticeRow, formatPeriod} from './sharedRows';
@@ -30,7 +31,7 @@ const COLUMN_TITLES = [
   '정산 금액(원)',
   '비고',
 ];
-const COLUMN_WIDTHS = [13, 13, 16, 17, 17, 16, 28];
+const COLUMN_WIDTHS = [11, 11, 14, 16, 16, 15, 25];
 
 function formatRemarks({
   editedTripCount,
@@ -49,17 +50,15 @@ function buildDriverRow(
   rateKrwPerKm: number,
   context: ReportContext,
 ): Row {
-  return [
-    createTextCell(context.departmentsByDriverId.get(driver.driverId), {
-      height: ROW_HEIGHT,
-    }),
+  return createTableRow(COLUMN_WIDTHS, [
+    createTextCell(context.departmentsByDriverId.get(driver.driverId)),
     createTextCell(driver.driverName),
     createNumberCell(driver.businessKm, KM_FORMAT),
     createNumberCell(driver.commuteKm, KM_FORMAT),
     createNumberCell(rateKrwPerKm, KRW_FORMAT),
     createNumberCell(driver.amountKrw, KRW_FORMAT),
-    createTextCell(formatRemarks(driver), {align: 'left'}),
-  ];
+    createRemarksCell(formatRemarks(driver)),
+  ]);
 }
 
 /** Builds the month's summary, with one row per driver. */

@@ -9,8 +9,10 @@ import {
   createDateCell,
   createHeaderCell,
   createNumberCell,
+  createRemarksCell,
   createRow,
   createSumCell,
+  createTableRow,
   createTextCell,
   getRowRange,
   KM_FORMAT,
@@ -26,7 +28,7 @@ import {
 } from './taxFormHeader';
 
 // A date, B department, C name, D and E readings, F distance, G commute, H business, I remarks.
-const COLUMN_WIDTHS = [18, 11, 11, 13, 13, 13, 14, 17, 32];
+const COLUMN_WIDTHS = [16, 9, 9, 11, 11, 11, 12, 15, 26];
 
 function formatRemarks({originLabel, destLabel, note}: ReportTrip): string {
   const endpoints =
@@ -35,7 +37,7 @@ function formatRemarks({originLabel, destLabel, note}: ReportTrip): string {
 }
 
 function buildTripRow(trip: ReportTrip, context: ReportContext): Row {
-  return [
+  return createTableRow(COLUMN_WIDTHS, [
     createDateCell(trip.startedAt),
     createTextCell(context.departmentsByDriverId.get(trip.driverId)),
     createTextCell(trip.driverName),
@@ -50,8 +52,8 @@ function buildTripRow(trip: ReportTrip, context: ReportContext): Row {
       trip.purpose === 'business' ? trip.distanceKm : null,
       KM_FORMAT,
     ),
-    createTextCell(formatRemarks(trip), {align: 'left'}),
-  ];
+    createRemarksCell(formatRemarks(trip)),
+  ]);
 }
 
 function buildUnrecordedRow({unrecordedKm, gapCount}: TripSummary): Row {
@@ -60,7 +62,7 @@ function buildUnrecordedRow({unrecordedKm, gapCount}: TripSummary): Row {
     createNumberCell(unrecordedKm, KM_FORMAT),
     createNumberCell(null, KM_FORMAT),
     createNumberCell(null, KM_FORMAT),
-    createTextCell(`계기판 공백 ${gapCount}건`, {align: 'left'}),
+    createRemarksCell(`계기판 공백 ${gapCount}건`),
   );
 }
 

@@ -5,10 +5,13 @@ import type {RowRange} from './printSetup';
 
 type CellStyle = Omit<CellObject, 'value' | 'type'>;
 
-export const KM_FORMAT = '#,##0.0';
-export const KRW_FORMAT = '#,##0';
+// `_ ` pads a number by one space on the right.
+export const KM_FORMAT = '#,##0.0_ ';
+export const KRW_FORMAT = '#,##0_ ';
 export const PERCENT_FORMAT = '0.0%';
-export const ROW_HEIGHT = 24;
+export const ROW_HEIGHT = 22;
+const LINE_HEIGHT = 15;
+const MAX_ROW_HEIGHT = 409;
 
 // The locale code makes the weekday Korean in any edition of Excel.
 const DATE_FORMAT = '[$-412]yyyy\\-mm\\-dd\\ \\(ddd\\)';
@@ -30,6 +33,10 @@ export function createTextCell(
     value: text || undefined,
     ...style,
   };
+}
+
+export function createRemarksCell(text: string | null): CellObject {
+  return createTextCell(text, {align: 'left', indent: 1});
 }
 
 export function createHeaderCell(
@@ -112,4 +119,32 @@ export function getRowRange(
     firstRowNumber: precedingRows.length + 1,
     lastRowNumber: precedingRows.length + rows.length,
   };
+}
+
+function countWrappedLines({value}: CellObject, columnWidth: number): number {
+  // A Hangul character is two characters wide.
+  return typeof value === 'string'
+    ? Math.ceil(value.replace(/[^ -~]/g, '..').length / (columnWidth - 1))
+    : 1;
+}
+
+/** Gives a table row a height that fits its longest text. A spreadsheet's automatic height has no padding. */
+export function createTableRow(
+  columnWidths: readonly number[],
+  cells: CellObject[],
+): Row {
+  const lineCount = Math.max(
+    ...cells.map((cell, index) => countWrappedLines(cell, columnWidths[index])),
+  );
+  const [firstCell, ...otherCells] = cells;
+  return [
+    {
+      ...firstCell,
+      height: Math.min(
+        ROW_HEIGHT + (lineCount - 1) * LINE_HEIGHT,
+        MAX_ROW_HEIGHT,
+      ),
+    },
+    ...otherCells,
+  ];
 }
