@@ -39,6 +39,9 @@ test('live map', async ({openApp, createApiClientFor}) => {
   await page.getByRole('button', {name: /박서준/}).click();
   await captureVariants(page, 'route-detail', admin);
 
+  // The change of viewport reloads the map page, which needs the connection.
+  await expect(page.getByText('전체 기사')).toBeVisible();
+  await expect(page.getByTestId('map-loading')).toBeHidden();
   await page.context().setOffline(true);
   await expect(page.getByText(/오프라인/)).toBeVisible();
   await captureState(page, 'live-map-offline');
@@ -57,4 +60,15 @@ test('live map without drivers', async ({openApp}) => {
   const page = await openApp({user: admin, path: '/live'});
   await expect(page.getByText('No drivers yet')).toBeVisible();
   await captureState(page, 'live-map-empty');
+});
+
+test('live map without a connection or cached data', async ({openApp}) => {
+  const {admin} = await createTestCompany();
+  const page = await openApp({user: admin, path: '/vehicles'});
+  await expect(page.getByText('12가3456')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Open menu'}).click();
+  await page.getByRole('link', {name: 'Live map'}).click();
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await captureState(page, 'live-map-error');
 });

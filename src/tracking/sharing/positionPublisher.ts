@@ -59,7 +59,8 @@ export function createPositionPublisher(
     resetInterval,
     deletePosition() {
       resetInterval();
-      deletion ??= deleteAfterPendingWrite().catch(console.warn);
+      // Firestore retries it until the session ends. After that, the position expires.
+      deletion ??= deleteAfterPendingWrite().catch(noop);
       return deletion;
     },
   };

@@ -1,5 +1,7 @@
 import {buildRouteScene} from '@/entities/route/model/buildRouteScene';
+import {useMembership} from '@/shared/auth/useSession';
 import {MapView} from '@/shared/map/MapView';
+import type {MapMarker} from '@/shared/map/scene';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
@@ -32,10 +34,17 @@ export function FleetMap({
     [entries, selectedEntry, selectedStopId],
   );
   const drivers = buildDriverMarkers(t, fleet, positions);
+  const {depot} = useMembership().company;
+  // Before any route is published, the depot shows where the company works.
+  const markers: readonly MapMarker[] =
+    depot && routeScene.markers.length === 0
+      ? [{id: 'depot', kind: 'depot', position: depot, label: depot.label}]
+      : routeScene.markers;
 
   return (
     <MapView
       {...routeScene}
+      markers={markers}
       drivers={drivers}
       fitKey={selectedEntry?.member.id}
       fitPositions={selectedEntry && getEntryPositions(selectedEntry, drivers)}

@@ -43,6 +43,7 @@ function PanelHeading({fleet}: {fleet: Fleet}): React.JSX.Element {
   const {t} = useTranslation();
   // The screen stays mounted behind other sections, where it must not take the back button.
   const isFocused = useIsFocused();
+  const progress = computeFleetProgress(fleet.entries);
   return (
     <View className="-mt-2 min-h-11 flex-row items-center justify-between gap-3 px-5">
       {fleet.selectedEntry && isFocused ? (
@@ -52,9 +53,11 @@ function PanelHeading({fleet}: {fleet: Fleet}): React.JSX.Element {
           {t('liveMap.driverCount', {count: fleet.entries.length})}
         </Text>
       )}
-      <Text className="shrink text-sm text-foregroundMuted">
-        {t('liveMap.progress', {...computeFleetProgress(fleet.entries)})}
-      </Text>
+      {progress.totalCount > 0 && !fleet.selectedEntry && (
+        <Text className="shrink text-sm text-foregroundMuted">
+          {t('liveMap.progress', {...progress})}
+        </Text>
+      )}
     </View>
   );
 }

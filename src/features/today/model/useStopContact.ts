@@ -1,5 +1,6 @@
 import {useAsyncAction} from '@/shared/lib/useAsyncAction';
 import {useServices} from '@/shared/services/ServicesContext';
+import {findDialableNumber} from '@domain/orders/phoneNumber';
 import {useTranslation} from 'react-i18next';
 
 interface StopContact {
@@ -12,13 +13,13 @@ export function useStopContact(): StopContact {
   const {platform, toasts} = useServices();
 
   async function callRecipient(phoneNumber: string): Promise<void> {
-    try {
-      await platform.sharing.openUrl(
-        `tel:${phoneNumber.replace(/[^\d+]/g, '')}`,
-      );
-    } catch {
+    const digits = findDialableNumber(phoneNumber);
+    const showFailure = (): void =>
       toasts.showToast(t('today.stop.callUnavailable', {phoneNumber}), 'error');
+    if (digits === null) {
+      return showFailure();
     }
+    await platform.sharing.openUrl(`tel:${digits}`).catch(showFailure);
   }
 
   const {run: copyAddress} = useAsyncAction(async (address: string) => {

@@ -67,7 +67,7 @@ export function FailureSheet({
   return (
     <Sheet
       title={t('today.failure.title')}
-      message={`${stop.label} · ${stop.address}`}
+      message={`${stop.seq}. ${stop.label}`}
       icon={PackageX}
       tone="error"
       onClose={cancel}>

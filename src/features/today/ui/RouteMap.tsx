@@ -9,7 +9,7 @@ import {isPending} from '@domain/deliveries/progress';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
 import type {Position} from '@domain/geo/position';
 import {clamp} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useMemo, type PropsWithChildren} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 /** What the header, the progress, the next stop and the trip bar need. The map takes the rest. */
@@ -17,7 +17,7 @@ const RESERVED_HEIGHT = 560;
 const MIN_MAP_HEIGHT = 140;
 const MAX_MAP_HEIGHT = 260;
 
-interface RouteMapProps {
+interface RouteMapProps extends PropsWithChildren {
   route: RouteWithStops;
   fullScreen: Disclosure;
   onStopPress(stopId: string): void;
@@ -32,6 +32,7 @@ export function RouteMap({
   route,
   fullScreen,
   onStopPress,
+  children,
 }: RouteMapProps): React.JSX.Element {
   const color = getRouteColor(useMembership().member.colorIndex);
   const fix = useLatestFix();
@@ -59,6 +60,7 @@ export function RouteMap({
         className="flex-1"
         onStopPress={([stopId]) => onStopPress(stopId)}
       />
+      {children}
     </View>
   );
 }

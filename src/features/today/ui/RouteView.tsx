@@ -62,8 +62,11 @@ export function RouteView({routes}: RouteViewProps): React.JSX.Element {
       <RouteMap
         route={route}
         fullScreen={fullScreenMap}
-        onStopPress={id => commands.showDetails({id})}
-      />
+        onStopPress={id => commands.showDetails({id})}>
+        {undoableStop && (
+          <UndoBar stop={undoableStop} onUndo={commands.undoResult} />
+        )}
+      </RouteMap>
       {!fullScreenMap.isOpen && (
         <StopList route={route} commands={commands}>
           {routes.length > 1 && (
@@ -74,9 +77,6 @@ export function RouteView({routes}: RouteViewProps): React.JSX.Element {
             />
           )}
         </StopList>
-      )}
-      {undoableStop && (
-        <UndoBar stop={undoableStop} onUndo={commands.undoResult} />
       )}
       <RouteSheets model={model} />
     </>

@@ -34,19 +34,19 @@ export function StopActions({
         title={t('today.stop.navigate')}
         icon={Navigation}
         variant="secondary"
-        className="grow gap-1.5 px-2"
+        className="grow gap-1.5 px-1.5"
         onPress={() => commands.startNavigation(stop)}
       />
       <Button
         title={t('today.stop.failed')}
         variant="dangerSubtle"
-        className="grow px-2"
+        className="grow px-1.5"
         onPress={() => commands.askFailReason(stop)}
       />
       <Button
         title={t('today.stop.delivered')}
         icon={Check}
-        className="grow-[2] gap-1.5 px-2"
+        className="grow-[2] gap-1.5 px-1.5"
         isDisabled={commands.isMarkingDelivered}
         onPress={() => commands.markDelivered(stop)}
       />

@@ -1,10 +1,10 @@
+import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import {formatStopTime} from '@/entities/route/model/formatStopTime';
 import {Notice} from '@/shared/ui/Notice';
 import {Tag} from '@/shared/ui/Tag';
 import {isLate, isPending} from '@domain/deliveries/progress';
 import type {RouteStop} from '@domain/model/route';
 import {toKstTime} from '@domain/time/kst';
-import type {TFunction} from 'i18next';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -28,19 +28,6 @@ function TimeTag({stop}: StopProps): React.JSX.Element {
   ) : (
     <Tag text={t('today.stop.eta', {time})} />
   );
-}
-
-function formatTimeWindow(
-  t: TFunction,
-  {windowStart, windowEnd}: RouteStop,
-): string | null {
-  if (windowStart && windowEnd) {
-    return `${windowStart}–${windowEnd}`;
-  }
-  if (windowStart) {
-    return t('today.stop.windowFrom', {time: windowStart});
-  }
-  return windowEnd && t('today.stop.windowUntil', {time: windowEnd});
 }
 
 export function TimeWindowTag({stop}: StopProps): React.JSX.Element | null {

@@ -46,6 +46,8 @@ export function StopList({
 
   return (
     <FlatList
+      // A new list starts at the top, where the summary appears.
+      key={`${route.id}/${route.status}`}
       data={[...pendingStops, ...completedStops]}
       keyExtractor={stop => stop.id}
       renderItem={({item}) => renderStop(item)}

@@ -10,12 +10,12 @@ interface UndoBarProps {
   onUndo(stop: RouteStop): void;
 }
 
-/** Confirms the result that was just recorded. It floats, so that the next stop's buttons do not move. */
+/** Confirms the result that was just recorded. It floats over the map, so it neither moves nor covers the next stop's buttons. */
 export function UndoBar({stop, onUndo}: UndoBarProps): React.JSX.Element {
   const {t} = useTranslation();
   const result = stop.status === 'failed' ? 'failed' : 'delivered';
   return (
-    <View className="absolute inset-x-4 bottom-2 flex-row items-center rounded-2xl bg-foreground pl-4 shadow-lg">
+    <View className="absolute inset-x-4 bottom-5 flex-row items-center rounded-2xl bg-foreground pl-4 shadow-lg">
       <Text
         aria-live="polite"
         numberOfLines={1}

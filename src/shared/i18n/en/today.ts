@@ -24,8 +24,6 @@ export const today = {
     eta: 'ETA {{time}}',
     late: 'Late',
     lateEta: 'Late · ETA {{time}}',
-    windowFrom: 'From {{time}}',
-    windowUntil: 'By {{time}}',
     pickup: 'Pick up at the start first',
     awaitingSync: 'Not sent yet',
     times: {

@@ -24,8 +24,6 @@ export const today = {
     eta: '도착 예정 {{time}}',
     late: '지연 예상',
     lateEta: '지연 · 도착 예정 {{time}}',
-    windowFrom: '{{time}} 이후',
-    windowUntil: '{{time}}까지',
     pickup: '출발지에서 상차 후 배송',
     awaitingSync: '전송 대기',
     times: {
