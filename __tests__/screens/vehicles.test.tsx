@@ -1,11 +1,14 @@
+import {buildTrip} from '@dev/fixtures/builders';
+import {saveDocuments} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
 import {createTestCompany} from '@tests/support/testCompany';
 
-let app;
+let app, vehicle;
 
 beforeEach(async () => {
-  const {admin} = await createTestCompany();
-  app = await launchApp({user: admin});
+  const testCompany = await createTestCompany();
+  vehicle = testCompany.vehicle;
+  app = await launchApp({user: testCompany.admin});
   await app.openSection('Vehicles');
 });
 
@@ -19,6 +22,52 @@ it('lists an added vehicle', async () => {
   await app.press('Save');
 
   expect(await app.findByText('봉고 III · LPG')).toBeOnTheScreen();
+});
+
+it('saves an unusual plate after a confirmation', async () => {
+  await app.press(/12가3456/);
+  await app.fill('Plate', '임시 1234');
+  await app.press('Save');
+  await app.press('Save anyway');
+
+  expect(await app.findByText('임시1234')).toBeOnTheScreen();
+});
+
+it('says why a vehicle with trips this year cannot be deleted', async () => {
+  await saveDocuments('trips', [
+    buildTrip({companyId: vehicle.companyId, vehicleId: vehicle.id}),
+  ]);
+  await app.press(/12가3456/);
+  await app.press('Delete vehicle');
+  await app.press('Delete');
+
+  expect(
+    await app.findByText(/has trips in \d{4}, so it cannot be deleted/),
+  ).toBeOnTheScreen();
+});
+
+it('restores a deleted vehicle', async () => {
+  await app.press(/12가3456/);
+  await app.press('Delete vehicle');
+  await app.press('Delete');
+  await app.findByText('Deleted 12가3456');
+
+  await app.press('Deleted', 'radio');
+  await app.press(/12가3456/);
+  await app.press('Restore');
+
+  expect(
+    await app.findByText('Restored 12가3456 with its earlier records'),
+  ).toBeOnTheScreen();
+});
+
+it("opens the depot from a new company's checklist", async () => {
+  await app.findByText('10,000.0 km');
+  await app.findByText('2 of 4 steps complete');
+
+  await app.press('Set your depot');
+
+  expect(await app.findByRole('heading', {name: 'Depot'})).toBeOnTheScreen();
 });
 
 it('asks before discarding typed text', async () => {

@@ -48,7 +48,7 @@ describe('applyFuelRateChange', () => {
     expect(getFuelRateKrwPerKm({fuelRates}, '2026-01')).toBe(250);
   });
 
-  it('changes exactly the months in scope, after any earlier changes', () => {
+  it('changes exactly the months in scope, after any earlier changes', async () => {
     const months = range(8).map(index => addMonths('2026-01', index));
     const anyChange = fc.record({
       month: fc.constantFrom(...months),
@@ -56,7 +56,7 @@ describe('applyFuelRateChange', () => {
       scope: fc.constantFrom(...FUEL_RATE_SCOPES),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(anyChange), anyChange, (earlierChanges, change) => {
         const previousRates = earlierChanges.reduce(
           applyFuelRateChange,

@@ -15,7 +15,14 @@ test('vehicles', async ({openApp}) => {
   await captureState(page, 'drawer');
   await page.getByRole('link', {name: '차량'}).click();
 
-  await page.getByRole('button', {name: '차량 등록'}).click();
+  await page.getByRole('button', {name: /12가3456/}).click();
+  await captureState(page, 'vehicle-edit');
+  await page.getByRole('button', {name: '차량 삭제'}).click();
+  await page.getByRole('button', {name: '삭제', exact: true}).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState(page, 'vehicle-delete-blocked');
+  await page.goto('/vehicles/new');
+
   await page.getByLabel('시작 계기판 거리').fill('10,5');
   await page.getByRole('button', {name: '저장'}).click();
   await captureState(page, 'vehicle-form-error');

@@ -29,3 +29,16 @@ it('refuses an existing plate that is typed with a space', async () => {
     adminClient.callApi('createVehicle', {...FIELDS, plate: '12가 3456'}),
   ).rejects.toMatchObject({errorCode: 'plateTaken'});
 });
+
+it('stores one of two spellings of a plate that are added at the same moment', async () => {
+  const results = await Promise.allSettled(
+    ['34나 7812', '34나7812'].map(plate =>
+      adminClient.callApi('createVehicle', {...FIELDS, plate}),
+    ),
+  );
+
+  expect(results.map(result => result.reason?.errorCode).sort()).toEqual([
+    'plateTaken',
+    undefined,
+  ]);
+});

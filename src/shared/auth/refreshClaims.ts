@@ -2,7 +2,7 @@ import type {MemberClaims} from '@domain/model/member';
 import type {User} from 'firebase/auth';
 import pRetry from 'p-retry';
 
-const RETRY_OPTIONS = {retries: 6, minTimeout: 200};
+const RETRY_OPTIONS = {retries: 5, minTimeout: 200};
 
 async function hasClaims(
   user: User,
