@@ -56,13 +56,13 @@ describe('parseCoordinates', () => {
     expect(parseCoordinates(text)).toEqual({status});
   });
 
-  it('reads every position in Korea that formatCoordinates writes', () => {
+  it('reads every position in Korea that formatCoordinates writes', async () => {
     const positionArbitrary = fc.record({
       lat: fc.double({min: 33, max: 38.7, noNaN: true}),
       lng: fc.double({min: 124.5, max: 132, noNaN: true}),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(positionArbitrary, ({lat, lng}) => {
         expect(
           parseCoordinates(formatCoordinates({lat, lng})).position,
