@@ -27,11 +27,15 @@ export function projectToPlane(
   };
 }
 
-/** Returns 1 if `point` is left of the line, -1 if it is right of it and 0 if it is on it. */
-function getSide(from: PlanePoint, to: PlanePoint, point: PlanePoint): number {
-  const area =
-    (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x);
-  return Math.abs(area) <= COLLINEARITY_TOLERANCE ? 0 : Math.sign(area);
+/** Returns twice the area of the triangle, negated if `point` is right of the line. */
+function computeSignedArea(
+  from: PlanePoint,
+  to: PlanePoint,
+  point: PlanePoint,
+): number {
+  return (
+    (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x)
+  );
 }
 
 /** Legs that only touch, share an endpoint or overlap along one line do not cross. */
@@ -53,7 +57,13 @@ function separatesPoints(
   first: PlanePoint,
   second: PlanePoint,
 ): boolean {
-  return getSide(from, to, first) * getSide(from, to, second) < 0;
+  const firstArea = computeSignedArea(from, to, first);
+  const secondArea = computeSignedArea(from, to, second);
+  return (
+    firstArea * secondArea < 0 &&
+    Math.abs(firstArea) > COLLINEARITY_TOLERANCE &&
+    Math.abs(secondArea) > COLLINEARITY_TOLERANCE
+  );
 }
 
 /** `path` is a route's start position followed by its stops. */

@@ -1,37 +1,35 @@
-// Budgets count iterations, not time, so that a result does not depend on the machine or its load.
+import type {Problem} from './problem/problem';
 
-/** Small inputs converge early, so the budget grows with the number of order pairs at first. */
-const PLAN_ITERATIONS_PER_ORDER_PAIR = 5;
-const PLAN_ITERATIONS_PER_ORDER = 300;
-const MAX_PLAN_ITERATION_COUNT = 200_000;
-const SEQUENCE_ITERATIONS_PER_ORDER_PAIR = 3;
-const MAX_SEQUENCE_ITERATION_COUNT = 6000;
-/** Up to this many stops a route, the time of an iteration is nearly constant. */
-const TYPICAL_STOP_COUNT = 25;
-/** The share of an iteration's time that grows with the stop count of a route. */
-const ROUTE_SCAN_SHARE = 0.5;
+/** A budget counts iterations, not time, so that a result does not depend on the machine or its load. */
+export type Budget = (orderCount: number) => number;
 
-function scaleToStopCount(iterationCount: number, stopCount: number): number {
-  const excessRatio = Math.max(0, stopCount / TYPICAL_STOP_COUNT - 1);
-  return Math.ceil(iterationCount / (1 + ROUTE_SCAN_SHARE * excessRatio));
-}
+/** Quadratic for small inputs, which converge early, then linear, then constant. */
+export const PLAN_BUDGET: Budget = orderCount =>
+  Math.min(3 * orderCount ** 2, 300 * orderCount, 100_000);
 
-export function getPlanIterationCount(
-  orderCount: number,
-  driverCount: number,
+export const SEQUENCE_BUDGET: Budget = orderCount =>
+  Math.min(2 * orderCount ** 2, 3000);
+
+/** Gives every phase a few iterations on the smallest inputs. */
+const MIN_ITERATION_COUNT = 150;
+/** The relative time of an iteration that tracks crossings. */
+const CROSSING_TIME_FACTOR = 1.9;
+/** An iteration takes its base time again for each this many stops of a route. */
+const STOP_COUNT_PER_BASE_TIME = 100;
+const BASE_STOP_COUNT = 25;
+
+/** Reduces the budget where an iteration is slower, so that the time depends on the order count alone. */
+export function getIterationCount(
+  budget: Budget,
+  {orderCount, stopCountRanges, tracksCrossings}: Problem,
 ): number {
-  const iterationCount = Math.min(
-    PLAN_ITERATIONS_PER_ORDER_PAIR * orderCount ** 2,
-    PLAN_ITERATIONS_PER_ORDER * orderCount,
-    MAX_PLAN_ITERATION_COUNT,
+  const maxStopCount = Math.max(...stopCountRanges.map(range => range.max));
+  const excessStopCount = Math.max(0, maxStopCount - BASE_STOP_COUNT);
+  const timeFactor =
+    (1 + excessStopCount / STOP_COUNT_PER_BASE_TIME) *
+    (tracksCrossings ? CROSSING_TIME_FACTOR : 1);
+  return Math.max(
+    MIN_ITERATION_COUNT,
+    Math.round(budget(orderCount) / timeFactor),
   );
-  return scaleToStopCount(iterationCount, orderCount / driverCount);
-}
-
-export function getSequenceIterationCount(orderCount: number): number {
-  const iterationCount = Math.min(
-    SEQUENCE_ITERATIONS_PER_ORDER_PAIR * orderCount ** 2,
-    MAX_SEQUENCE_ITERATION_COUNT,
-  );
-  return scaleToStopCount(iterationCount, orderCount);
 }

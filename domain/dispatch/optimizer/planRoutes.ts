@@ -1,5 +1,5 @@
 import type {Visit} from '../schedule';
-import {getPlanIterationCount} from './budget';
+import {PLAN_BUDGET} from './budget';
 import type {PlanRequest} from './request';
 import {solveRequest} from './solveRequest';
 
@@ -15,12 +15,8 @@ export const MAX_DRIVER_COUNT = 100;
 export function planRoutes<TOrder extends Visit>(
   request: PlanRequest<TOrder>,
 ): TOrder[][] {
-  const {orders, drivers} = request;
-  if (drivers.length === 0) {
+  if (request.drivers.length === 0) {
     throw new RangeError('drivers.length (0) must be >= 1');
   }
-  return solveRequest(
-    request,
-    getPlanIterationCount(orders.length, drivers.length),
-  );
+  return solveRequest(request, PLAN_BUDGET);
 }

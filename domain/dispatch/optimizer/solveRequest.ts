@@ -1,4 +1,5 @@
 import type {Visit} from '../schedule';
+import {getIterationCount, type Budget} from './budget';
 import {buildProblem} from './problem/problem';
 import type {PlanRequest} from './request';
 import {annealSolution} from './search/annealSolution';
@@ -10,7 +11,7 @@ const DEFAULT_SEED = 1;
 
 export function solveRequest<TOrder extends Visit>(
   request: PlanRequest<TOrder>,
-  iterationCount: number,
+  budget: Budget,
 ): TOrder[][] {
   const {drivers, orders, seed = DEFAULT_SEED} = request;
   if (orders.length === 0) {
@@ -18,9 +19,9 @@ export function solveRequest<TOrder extends Visit>(
   }
   const search = createSearch(buildProblem(request), seed);
   constructSolution(search);
-  annealSolution(search, iterationCount);
+  annealSolution(search, getIterationCount(budget, search.problem));
   removeCrossings(search);
-  return search.solution
-    .getSequences()
-    .map(sequence => Array.from(sequence, node => orders[node]));
+  return search.solution.routes.map(route =>
+    Array.from(route.copyOrders(), node => orders[node]),
+  );
 }

@@ -51,7 +51,7 @@ function findCheapestInsertion(search: Search, order: number): Insertion {
 
 /** Overwrites `best` if `route` has a cheaper insertion. */
 function scanRoute(
-  {problem: {legs}, objective}: Search,
+  {problem: {legs}, solution, objective}: Search,
   route: SearchRoute,
   order: number,
   best: Insertion,
@@ -67,8 +67,17 @@ function scanRoute(
     }
     if (timetable !== null) {
       cost +=
-        objective.latenessWeight *
+        objective.latenessWeights.getWeight(order) *
         timetable.estimateAddedLateness(order, index);
+    }
+    // Counting crossings is too slow to do for every order.
+    if (
+      cost < maxCost &&
+      objective.crossingWeights.hasPersistentViolation(order)
+    ) {
+      cost +=
+        objective.crossingWeights.getWeight(order) *
+        solution.crossingCounter.countInsertionCrossings(route, index, order);
     }
     if (cost < maxCost) {
       maxCost = cost;

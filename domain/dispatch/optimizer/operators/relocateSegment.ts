@@ -1,8 +1,10 @@
 import type {LocalMove} from './localMove';
 
-const MAX_SEGMENT_LENGTH = 3;
+/** Unlike a reversal, moving a long segment can keep the order that time windows need. */
+const LONG_SEGMENT_PROBABILITY = 0.5;
+const MAX_SHORT_SEGMENT_LENGTH = 3;
 
-/** Or-opt: moves a short segment that has `neighbor` at one end behind `node`, within one route. */
+/** Or-opt: moves a segment that has `neighbor` at one end behind `node`, within one route. */
 export const relocateSegment: LocalMove = (search, node, neighbor, maxCost) => {
   const {
     problem: {legs},
@@ -13,12 +15,16 @@ export const relocateSegment: LocalMove = (search, node, neighbor, maxCost) => {
   const {nodes, legCosts, stopCount} = route;
   const target = solution.nodeIndexes[node];
   const entry = solution.nodeIndexes[neighbor];
-  const exit =
-    entry + random.nextInt(1 - MAX_SEGMENT_LENGTH, MAX_SEGMENT_LENGTH - 1);
+  const maxSpan = random.nextBoolean(LONG_SEGMENT_PROBABILITY)
+    ? stopCount
+    : MAX_SHORT_SEGMENT_LENGTH - 1;
+  const exit = Math.max(
+    1,
+    Math.min(entry + random.nextInt(-maxSpan, maxSpan), stopCount),
+  );
   const first = Math.min(entry, exit);
   const last = Math.max(entry, exit);
-  const touchesTarget = target >= first - 1 && target <= last;
-  if (first < 1 || last > stopCount || touchesTarget) {
+  if (target >= first - 1 && target <= last) {
     return false;
   }
 

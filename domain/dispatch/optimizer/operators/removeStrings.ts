@@ -4,6 +4,8 @@ const MAX_STRING_COUNT = 2;
 const MAX_STRING_LENGTH = 10;
 const SPLIT_PROBABILITY = 0.5;
 const MAX_KEPT_LENGTH = 15;
+/** Lets an order reach a route that serves none of its neighbours. */
+const DISTANT_ROUTE_PROBABILITY = 0.05;
 
 /**
  * The ruin step of SISR (Christiaens and Vanden Berghe, 2020): removes a string of consecutive stops
@@ -27,18 +29,28 @@ export function removeStrings(search: Search): number[] {
       removeString(search, neighbors[rank], removedOrders);
     }
   }
+  if (random.nextBoolean(DISTANT_ROUTE_PROBABILITY)) {
+    const node = random.nextInt(0, problem.endNode - 1);
+    if (!draftedRoutes.has(routeIndexes[node])) {
+      removeString(search, node, removedOrders);
+    }
+  }
   random.shuffle(removedOrders);
   return removedOrders;
 }
 
-/** Removes a string around `order`. A split string keeps some stops in its middle. */
+/** Removes a string around `node`. A split string keeps some stops in its middle. */
 function removeString(
   {solution, random}: Search,
-  order: number,
+  node: number,
   removedOrders: number[],
 ): void {
-  const route = solution.getRouteOf(order);
+  const route = solution.getRouteOf(node);
   const {nodes, stopCount} = route;
+  if (stopCount === 0) {
+    solution.startDraft(route, 0).close();
+    return;
+  }
   const removedCount = random.nextInt(
     1,
     Math.min(stopCount, MAX_STRING_LENGTH),
@@ -47,7 +59,7 @@ function removeString(
     ? random.nextInt(0, Math.min(stopCount - removedCount, MAX_KEPT_LENGTH))
     : 0;
   const span = removedCount + keptCount - 1;
-  const index = solution.nodeIndexes[order];
+  const index = Math.max(1, solution.nodeIndexes[node]);
   const first = random.nextInt(
     Math.max(1, index - span),
     Math.min(index, stopCount - span),

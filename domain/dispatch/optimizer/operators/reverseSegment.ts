@@ -2,6 +2,9 @@ import type {SearchRoute} from '../solution/searchRoute';
 import type {Solution} from '../solution/solution';
 import type {LocalMove} from './localMove';
 
+/** Ruin and recreate finds the shorter reversals, which are so frequent that they would take most of the time. */
+const MIN_REVERSAL_LENGTH = 4;
+
 export function draftReversal(
   solution: Solution,
   route: SearchRoute,
@@ -29,7 +32,7 @@ export const reverseSegment: LocalMove = (search, node, neighbor, maxCost) => {
   const shift = random.nextInt(0, 1);
   const first = Math.min(nodeIndex, neighborIndex) + shift;
   const last = Math.max(nodeIndex, neighborIndex) + shift - 1;
-  if (first === 0 || first === last) {
+  if (first === 0 || last - first + 1 < MIN_REVERSAL_LENGTH) {
     return false;
   }
 

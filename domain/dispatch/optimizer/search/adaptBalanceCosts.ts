@@ -1,11 +1,9 @@
 import {clamp} from 'es-toolkit';
-import {MAX_IMBALANCE_WEIGHT} from './phases';
+import {STRICT_WEIGHTS} from './phases';
 import type {Search} from './search';
 
-/** In units of `spacingKm`, per stop of difference from the target. */
-const PRICE_STEP = 0.15;
-// With these factors, about one update in 15 finds the solution balanced.
-const WEIGHT_INCREASE_FACTOR = 1.05;
+// With these factors, about one round in 25 finds the solution balanced.
+const WEIGHT_INCREASE_FACTOR = 1.03;
 const WEIGHT_DECREASE_FACTOR = 0.5;
 
 /**
@@ -15,6 +13,7 @@ const WEIGHT_DECREASE_FACTOR = 0.5;
 export function adaptBalanceCosts(
   {problem, solution, objective}: Search,
   minImbalanceWeight: number,
+  priceStep: number,
 ): void {
   const {stopPrices} = objective;
   for (const route of solution.routes) {
@@ -22,8 +21,7 @@ export function adaptBalanceCosts(
       stopPrices[route.routeIndex] > 0
         ? route.maxStopCount
         : route.minStopCount;
-    stopPrices[route.routeIndex] +=
-      PRICE_STEP * problem.spacingKm * (route.stopCount - targetCount);
+    stopPrices[route.routeIndex] += priceStep * (route.stopCount - targetCount);
   }
 
   const factor = solution.isBalanced()
@@ -32,6 +30,6 @@ export function adaptBalanceCosts(
   objective.imbalanceWeight = clamp(
     objective.imbalanceWeight * factor,
     minImbalanceWeight,
-    MAX_IMBALANCE_WEIGHT * problem.spacingKm,
+    STRICT_WEIGHTS.imbalance * problem.spacingKm,
   );
 }

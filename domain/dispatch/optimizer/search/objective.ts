@@ -1,24 +1,34 @@
+import type {Problem} from '../problem/problem';
 import type {SearchRoute} from '../solution/searchRoute';
 import type {Solution} from '../solution/solution';
+import {PenaltyWeights} from './penaltyWeights';
 
 /** The cost that the search minimises, in km. Every constraint is a penalty whose weight changes during the search. */
 export class Objective {
-  latenessWeight = 0;
-  crossingWeight = 0;
+  readonly latenessWeights: PenaltyWeights;
+  readonly crossingWeights: PenaltyWeights;
   imbalanceWeight = 0;
   /** By route: the cost of each of its stops. These are the Lagrange multipliers of the stop counts. */
   readonly stopPrices: Float64Array;
 
-  constructor(routeCount: number) {
+  constructor({orderCount, routeCount}: Problem) {
+    this.latenessWeights = new PenaltyWeights(orderCount);
+    this.crossingWeights = new PenaltyWeights(orderCount);
     this.stopPrices = new Float64Array(routeCount);
   }
 
-  /** Returns the part of a route's cost that depends on its sequence. */
-  getSequenceCost(route: SearchRoute): number {
+  /** Forgets how the weights have adapted. The prices stay, since they describe the problem. */
+  resetWeights(): void {
+    this.imbalanceWeight = 0;
+    this.latenessWeights.reset();
+    this.crossingWeights.reset();
+  }
+
+  /** Returns the cost of the lateness and the crossings of `route`. */
+  getPenalty(route: SearchRoute): number {
     return (
-      route.travelCost +
-      this.latenessWeight * route.latenessMinutes +
-      this.crossingWeight * route.crossingCount
+      this.latenessWeights.getPenalty(route, route.latenessMinutes) +
+      this.crossingWeights.getPenalty(route, route.crossingCount)
     );
   }
 
@@ -48,8 +58,10 @@ export class Objective {
       const route = routes[draftedRoutes.values[entry]];
       const draft = drafts[route.routeIndex];
       cost +=
-        this.getSequenceCost(draft) -
-        this.getSequenceCost(route) +
+        draft.travelCost -
+        route.travelCost +
+        this.getPenalty(draft) -
+        this.getPenalty(route) +
         this.getResizeCost(route, draft.stopCount - route.stopCount);
     }
     return cost;

@@ -1,6 +1,9 @@
+import {clamp} from 'es-toolkit';
+
 /** A value that changes geometrically during a phase, in units of `spacingKm`. */
 export type Ramp = readonly [start: number, end: number];
 
+/** One annealing run, which starts from the best solution of the phases before it. */
 export interface Phase {
   iterationShare: number;
   temperature: Ramp;
@@ -8,40 +11,53 @@ export interface Phase {
   latenessWeight: Ramp;
   crossingWeight: Ramp;
   minImbalanceWeight: Ramp;
+  /** The change of a stop price in one round, per stop of difference from the target count. */
+  priceStep: Ramp;
 }
 
-/** No saving in distance or lateness outweighs an imbalance at this weight. */
-export const MAX_IMBALANCE_WEIGHT = 1e9;
+/** Far enough apart to rank solutions by the priorities of `planRoutes`. In units of `spacingKm`. */
+export const STRICT_WEIGHTS = {imbalance: 1e12, lateness: 1e5, crossing: 1e3};
 
 /** Low penalties let the search pass through invalid solutions on its way to better valid ones. */
 const EXPLORATION: Phase = {
-  iterationShare: 0.88,
-  temperature: [1, 0.05],
-  latenessWeight: [0.05, 2],
-  crossingWeight: [0.1, 4],
-  minImbalanceWeight: [0.1, 0.5],
+  iterationShare: 0.8,
+  temperature: [0.9, 0.08],
+  latenessWeight: [0.15, 2],
+  crossingWeight: [0.3, 4],
+  minImbalanceWeight: [0.1, 1],
+  priceStep: [0.15, 0.05],
 };
 
-const REPAIR: Phase = {
-  iterationShare: 0.09,
-  temperature: [0.1, 0.03],
-  latenessWeight: [2, 200],
-  crossingWeight: [4, 100],
-  minImbalanceWeight: [0.5, 2],
+/** Cool enough to keep the overall shape of the routes. */
+const REFINEMENT: Phase = {
+  ...EXPLORATION,
+  iterationShare: 0.16,
+  temperature: [0.25, 0.04],
 };
 
-/** The weights are far enough apart to rank solutions by the priorities of `planRoutes`. */
 const DESCENT: Phase = {
-  iterationShare: 0.03,
-  temperature: [0.02, 0.002],
-  latenessWeight: [1e4, 1e4],
-  crossingWeight: [100, 100],
-  minImbalanceWeight: [MAX_IMBALANCE_WEIGHT, MAX_IMBALANCE_WEIGHT],
+  ...EXPLORATION,
+  iterationShare: 0.04,
+  temperature: [0.05, 0.004],
+  latenessWeight: [STRICT_WEIGHTS.lateness, STRICT_WEIGHTS.lateness],
+  crossingWeight: [STRICT_WEIGHTS.crossing, STRICT_WEIGHTS.crossing],
+  minImbalanceWeight: [STRICT_WEIGHTS.imbalance, STRICT_WEIGHTS.imbalance],
 };
 
-export const PHASES: readonly Phase[] = [EXPLORATION, REPAIR, DESCENT];
+// With few orders, the result depends on the shape that the routes happen to settle into, and the
+// best of several short explorations beats one long one.
+const SINGLE_EXPLORATION_ORDER_COUNT = 900;
+const MAX_EXPLORATION_COUNT = 6;
 
-/** `progress` is in [0, 1]. */
-export function interpolateRamp([start, end]: Ramp, progress: number): number {
-  return start * (end / start) ** progress;
+export function buildPhases(orderCount: number): Phase[] {
+  const explorationCount = clamp(
+    Math.floor(SINGLE_EXPLORATION_ORDER_COUNT / orderCount),
+    1,
+    MAX_EXPLORATION_COUNT,
+  );
+  const explorations = Array.from({length: explorationCount}, () => ({
+    ...EXPLORATION,
+    iterationShare: EXPLORATION.iterationShare / explorationCount,
+  }));
+  return [...explorations, REFINEMENT, DESCENT];
 }

@@ -1,36 +1,24 @@
 import {insertOrders} from '../operators/insertOrders';
 import {removeStrings} from '../operators/removeStrings';
-import {draftLocalMove} from './draftLocalMove';
+import {resolveDrafts} from './resolveDrafts';
 import type {Search} from './search';
+import {tryLocalMoves} from './tryLocalMoves';
 
-const LOCAL_MOVES_PER_ITERATION = 12;
+const NODE_PAIRS_PER_ITERATION = 120;
 
-/** Tries one ruin and recreate, and several local moves, which are far cheaper. */
+/** Tries one ruin and recreate, then the local moves of many node pairs, which are far cheaper. */
 export function runIteration(search: Search, temperature: number): void {
   insertOrders(search, removeStrings(search));
   resolveDrafts(search, drawMaxCost(search, temperature));
 
-  for (let move = 0; move < LOCAL_MOVES_PER_ITERATION; move++) {
-    const maxCost = drawMaxCost(search, temperature);
-    if (draftLocalMove(search, maxCost)) {
-      resolveDrafts(search, maxCost);
-    }
+  let pairCount = 0;
+  while (pairCount < NODE_PAIRS_PER_ITERATION) {
+    const node = search.random.nextInt(0, search.problem.endNode - 1);
+    pairCount += tryLocalMoves(search, node, drawMaxCost(search, temperature));
   }
 }
 
 /** The Metropolis criterion as a threshold, which lets an operator reject a move before drafting it. */
 function drawMaxCost({random}: Search, temperature: number): number {
   return -temperature * Math.log(1 - random.nextFloat());
-}
-
-function resolveDrafts({solution, objective}: Search, maxCost: number): void {
-  // The first test assumes that the drafts have no crossing, so it never rejects an acceptable change.
-  if (objective.getDraftCost(solution) < maxCost) {
-    solution.countDraftCrossings();
-    if (objective.getDraftCost(solution) < maxCost) {
-      solution.commitDrafts();
-      return;
-    }
-  }
-  solution.discardDrafts();
 }

@@ -15,7 +15,7 @@ export function createSearch(problem: Problem, seed: number): Search {
   return {
     problem,
     solution: new Solution(problem),
-    objective: new Objective(problem.routeCount),
+    objective: new Objective(problem),
     random: new Random(seed),
   };
 }

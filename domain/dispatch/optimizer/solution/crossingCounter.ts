@@ -3,8 +3,9 @@ import type {SearchRoute} from './searchRoute';
 
 const NO_NODE = -1;
 
-/** Counts the self-crossings of a draft by testing only the legs that the draft changed. */
+/** Counts self-crossings by testing only the legs that change. */
 export class CrossingCounter {
+  /** The legs of the route that `countExclusive` compares with. Empty between calls. */
   private readonly successors: Int32Array;
 
   constructor(private readonly points: readonly PlanePoint[]) {
@@ -18,6 +19,31 @@ export class CrossingCounter {
     return original.crossingCount - removedCount + addedCount;
   }
 
+  /** Returns the change in the crossing count if `order` is inserted after `index`. */
+  countInsertionCrossings(
+    route: SearchRoute,
+    index: number,
+    order: number,
+  ): number {
+    const previous = route.nodes[index];
+    const next = route.nodes[index + 1];
+    const arrivingCount = this.countCrossedLegs(
+      route,
+      previous,
+      order,
+      0,
+      route.stopCount,
+    );
+    if (index === route.stopCount) {
+      return arrivingCount;
+    }
+    return (
+      arrivingCount +
+      this.countCrossedLegs(route, order, next, 0, route.stopCount) -
+      this.countCrossedLegs(route, previous, next, 0, route.stopCount)
+    );
+  }
+
   /** Counts the crossings of `route` that involve a leg that `other` lacks. */
   private countExclusive(route: SearchRoute, other: SearchRoute): number {
     const {successors} = this;
@@ -26,8 +52,8 @@ export class CrossingCounter {
     }
     let count = 0;
     for (let index = 0; index < route.stopCount; index++) {
-      if (!this.isLegShared(route, index)) {
-        count += this.countLegCrossings(route, index);
+      if (this.isLegExclusive(route, index)) {
+        count += this.countOwnCrossings(route, index);
       }
     }
     for (let index = 0; index < other.stopCount; index++) {
@@ -36,31 +62,51 @@ export class CrossingCounter {
     return count;
   }
 
-  private isLegShared({nodes}: SearchRoute, index: number): boolean {
+  private isLegExclusive({nodes}: SearchRoute, index: number): boolean {
     const from = nodes[index];
     const to = nodes[index + 1];
-    return this.successors[from] === to || this.successors[to] === from;
+    return this.successors[from] !== to && this.successors[to] !== from;
   }
 
-  /** A crossing of two legs that are both exclusive counts for the earlier leg only. */
-  private countLegCrossings(route: SearchRoute, legIndex: number): number {
+  /** A crossing of two exclusive legs counts for the earlier leg only. */
+  private countOwnCrossings(route: SearchRoute, legIndex: number): number {
+    const from = route.nodes[legIndex];
+    const to = route.nodes[legIndex + 1];
+    let count = this.countCrossedLegs(route, from, to, 0, route.stopCount);
+    for (let index = 0; index < legIndex && count > 0; index++) {
+      if (this.isLegExclusive(route, index)) {
+        count -= this.countCrossedLegs(route, from, to, index, index + 1);
+      }
+    }
+    return count;
+  }
+
+  /** Counts the legs between the indexes `first` and `last` that cross the leg between two nodes. */
+  private countCrossedLegs(
+    {nodes}: SearchRoute,
+    fromNode: number,
+    toNode: number,
+    first: number,
+    last: number,
+  ): number {
     const {points} = this;
-    const {nodes, stopCount} = route;
-    const from = points[nodes[legIndex]];
-    const to = points[nodes[legIndex + 1]];
+    const from = points[fromNode];
+    const to = points[toNode];
+    const width = to.x - from.x;
+    const height = to.y - from.y;
     let count = 0;
-    for (let index = 0; index < stopCount; index++) {
+    let previousSide = 0;
+    for (let index = first; index <= last; index++) {
+      // Only a leg that changes sides needs the full test.
+      const point = points[nodes[index]];
+      const side = width * (point.y - from.y) - height * (point.x - from.x);
       if (
-        areLegsCrossing(
-          from,
-          to,
-          points[nodes[index]],
-          points[nodes[index + 1]],
-        ) &&
-        (index > legIndex || this.isLegShared(route, index))
+        side * previousSide < 0 &&
+        areLegsCrossing(from, to, points[nodes[index - 1]], point)
       ) {
         count++;
       }
+      previousSide = side;
     }
     return count;
   }

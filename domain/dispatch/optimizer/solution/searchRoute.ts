@@ -33,10 +33,15 @@ export class SearchRoute {
 
   /** Returns by how many stops `stopCount` is outside this route's range. */
   getImbalance(stopCount: number): number {
-    if (stopCount < this.minStopCount) {
-      return this.minStopCount - stopCount;
-    }
-    return stopCount > this.maxStopCount ? stopCount - this.maxStopCount : 0;
+    // Has no branch, because the counts that the local moves try are unpredictable.
+    const {minStopCount: min, maxStopCount: max} = this;
+    return (
+      (Math.abs(stopCount - min) + Math.abs(stopCount - max) - (max - min)) / 2
+    );
+  }
+
+  copyOrders(): Int32Array {
+    return this.nodes.slice(1, this.stopCount + 1);
   }
 
   append(source: Int32Array, first: number, last: number): this {

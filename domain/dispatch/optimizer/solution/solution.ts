@@ -16,10 +16,10 @@ export class Solution {
   /** By node: its route, and its index within that route. Drafts affect neither. */
   readonly routeIndexes: Int32Array;
   readonly nodeIndexes: Int32Array;
-  private readonly crossingCounter: CrossingCounter | null;
+  readonly crossingCounter: CrossingCounter;
 
   /** Starts with empty routes. */
-  constructor(problem: Problem) {
+  constructor(private readonly problem: Problem) {
     const createRoutes = (): SearchRoute[] =>
       range(problem.routeCount).map(index => new SearchRoute(problem, index));
     this.routes = createRoutes();
@@ -27,9 +27,7 @@ export class Solution {
     this.draftedRoutes = new IndexSet(problem.routeCount);
     this.routeIndexes = new Int32Array(problem.endNode);
     this.nodeIndexes = new Int32Array(problem.endNode);
-    this.crossingCounter = problem.tracksCrossings
-      ? new CrossingCounter(problem.points)
-      : null;
+    this.crossingCounter = new CrossingCounter(problem.points);
     this.routes.forEach(route => this.indexNodes(route));
   }
 
@@ -55,7 +53,7 @@ export class Solution {
 
   /** Must precede `commitDrafts`. It is a separate step because most drafts are rejected without it. */
   countDraftCrossings(): void {
-    if (this.crossingCounter === null) {
+    if (!this.problem.tracksCrossings) {
       return;
     }
     for (let entry = 0; entry < this.draftedRoutes.size; entry++) {
@@ -86,11 +84,6 @@ export class Solution {
     return this.routes.every(
       route => route.getImbalance(route.stopCount) === 0,
     );
-  }
-
-  /** Returns a copy of each route's orders. */
-  getSequences(): Int32Array[] {
-    return this.routes.map(route => route.nodes.slice(1, route.stopCount + 1));
   }
 
   setSequences(sequences: readonly Int32Array[]): void {

@@ -12,6 +12,9 @@ export class Timetable {
   private readonly cumulativeLateness: Float64Array;
   /** The latest arrival at which this stop and all later stops are on time. */
   private readonly latestArrivals: Float64Array;
+  /** Most drafts are rejected before an insertion needs `latestArrivals`. */
+  private hasLatestArrivals = false;
+  private stopCount = 0;
 
   constructor(
     private readonly nodes: Int32Array,
@@ -24,9 +27,6 @@ export class Timetable {
     this.latestArrivals = new Float64Array(nodes.length);
     this.departures[0] = limits.departures[routeIndex];
   }
-
-  private stopCount = 0;
-  private hasLatestArrivals = false;
 
   /** Recomputes the times after a change at or after `firstIndex`, and returns the route's minutes of lateness. */
   update(firstIndex: number, stopCount: number): number {
