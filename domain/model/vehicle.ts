@@ -1,3 +1,5 @@
+import type {EpochMs} from '../time/units';
+
 export const FUEL_TYPES = [
   'gasoline',
   'diesel',
@@ -17,5 +19,7 @@ export interface Vehicle {
   initialOdometerKm: number;
   /** The end reading of the vehicle's last trip, or `initialOdometerKm` without trips. */
   odometerKm: number;
+  /** Lets a newer trip be appended without a query. With `null` the trips are queried. */
+  lastTripStartedAt: EpochMs | null;
   deleted: boolean;
 }

@@ -53,7 +53,7 @@ export function computeReadings(
 export function recomputeOdometerChain(
   trips: readonly Trip[],
   initialOdometerKm: number,
-  precedingTrip?: Trip,
+  precedingTrip?: Pick<Trip, 'odometerEndKm'>,
 ): Trip[] {
   const chain: Trip[] = [];
   for (const trip of sortChronologically(trips)) {

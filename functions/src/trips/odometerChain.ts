@@ -14,10 +14,12 @@ import {
 } from '../database/database';
 import {readCompanyDocument} from '../database/readCompanyDocument';
 
+type ChainEnd = Pick<Trip, 'startedAt' | 'odometerEndKm'>;
+
 /** The part of a vehicle's odometer chain that a change can affect. */
 export interface ChainTail {
   vehicle: Vehicle;
-  precedingTrip?: Trip;
+  precedingTrip?: ChainEnd;
   trips: Trip[];
 }
 
@@ -34,13 +36,20 @@ export async function readChainTail(
   {companyId, vehicleId}: Pick<Trip, 'companyId' | 'vehicleId'>,
   startAt: EpochMs,
 ): Promise<ChainTail> {
+  const vehicle = await readCompanyDocument(
+    getCollection('vehicles').doc(vehicleId),
+    companyId,
+    transaction,
+  );
+  const {lastTripStartedAt, odometerKm} = vehicle;
+  // Most trips are the vehicle's newest, and need no query.
+  if (lastTripStartedAt !== null && lastTripStartedAt < startAt) {
+    const lastTrip = {startedAt: lastTripStartedAt, odometerEndKm: odometerKm};
+    return {vehicle, precedingTrip: lastTrip, trips: []};
+  }
+
   const loggedTrips = queryLoggedTrips(vehicleId).orderBy('startedAt', 'desc');
-  const [vehicle, [precedingTrip], trips] = await Promise.all([
-    readCompanyDocument(
-      getCollection('vehicles').doc(vehicleId),
-      companyId,
-      transaction,
-    ),
+  const [[precedingTrip], trips] = await Promise.all([
     readDocuments(
       loggedTrips.where('startedAt', '<', new Date(startAt)).limit(1),
       transaction,
@@ -76,10 +85,11 @@ function writeChangedReadings(
 function writeVehicleOdometer(
   transaction: Transaction,
   vehicle: Vehicle,
-  lastTrip: Trip | undefined,
+  lastTrip: ChainEnd | undefined,
 ): void {
   updateDocument(transaction, getCollection('vehicles').doc(vehicle.id), {
     odometerKm: lastTrip?.odometerEndKm ?? vehicle.initialOdometerKm,
+    lastTripStartedAt: lastTrip?.startedAt ?? null,
   });
 }
 

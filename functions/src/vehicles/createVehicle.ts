@@ -39,6 +39,7 @@ export const createVehicle: Handler<'createVehicle'> = (fields, {member}) =>
       ...(await selectReadings(fields, existingVehicle, transaction)),
       id: vehicleId,
       companyId,
+      lastTripStartedAt: null,
       deleted: false,
     });
     return {vehicleId, isRestored: existingVehicle !== undefined};
