@@ -20,7 +20,7 @@ export function canMakePurposeRule(
   );
 }
 
-export interface RuleCriteria {
+interface RuleCriteria {
   /** The cells near each endpoint. */
   originCells: readonly string[];
   destCells: readonly string[];

@@ -92,6 +92,11 @@ test('trip log', async ({openApp, createApiClientFor}) => {
   const adminPage = await openApp({user: admin, path: '/trips'});
   await expect(adminPage.getByText('총 주행거리')).toBeVisible();
   await captureVariants(adminPage, 'trip-log-manager', admin);
+
+  // An unanswered request keeps the next month loading.
+  await adminPage.route('**/google.firestore.v1.Firestore/**', () => {});
+  await getButton(adminPage, '이전 달').click();
+  await captureState(adminPage, 'trip-log-loading');
 });
 
 test('trip edit', async ({openApp, createApiClientFor}) => {

@@ -50,8 +50,6 @@ function applyOperation(
       return trip && applyTripChanges(trip, operation.payload.changes);
     case 'deleteTrip':
       return trip && {...trip, deleted: true};
-    case 'discardTrip':
-      return trip?.status === 'recording' ? {...trip, deleted: true} : trip;
     default:
       return trip;
   }
@@ -69,10 +67,14 @@ export function applyPendingOperations(
   operations: readonly PendingOperation[],
   {members, vehicles}: OverlayContext,
 ): LocalTrip[] {
+  const tripOperations = operations.filter(isTripOperation);
+  if (tripOperations.length === 0) {
+    return storedTrips.map(trip => ({...trip, isPending: false}));
+  }
   const tripsById = new Map(storedTrips.map(trip => [trip.id, trip]));
   const pendingTripIds = new Set<string>();
 
-  for (const operation of operations.filter(isTripOperation)) {
+  for (const operation of tripOperations) {
     const {tripId} = operation.payload;
     const trip = applyOperation(tripsById.get(tripId), operation, members);
     if (trip) {

@@ -4,6 +4,7 @@ import {useServices} from '@/shared/services/ServicesContext';
 import type {OperationPayload} from '@domain/api/callables';
 import type {TripChanges} from '@domain/api/trips';
 import type {Trip} from '@domain/model/trip';
+import {getTripOrderingKey} from './tripOrderingKey';
 
 type TripReference = Pick<Trip, 'id' | 'startedAt'>;
 
@@ -22,7 +23,7 @@ export function useTripCommands(): TripCommands {
     trip: TripReference,
   ): Pick<OutboxRequest, 'orderingKey' | 'label'> {
     return {
-      orderingKey: `trip/${trip.id}`,
+      orderingKey: getTripOrderingKey(trip.id),
       label: formatDateTime(trip.startedAt),
     };
   }

@@ -7,7 +7,6 @@ import {IconButton} from '@/shared/ui/IconButton';
 import {Text} from '@/shared/ui/Text';
 import {mayKeepTrack, type Trip} from '@domain/model/trip';
 import {toKstDate} from '@domain/time/kst';
-import {compact} from 'es-toolkit';
 import Car from 'lucide-react-native/icons/car';
 import MapIcon from 'lucide-react-native/icons/map';
 import {useTranslation} from 'react-i18next';
@@ -21,13 +20,10 @@ export function TripOverviewCard({trip}: {trip: Trip}): React.JSX.Element {
   const openScreen = useOpenScreen();
   const getPlate = usePlateLookup();
   const {gpsDistanceKm} = trip;
-  const details = compact([
-    getPlate(trip.vehicleId),
-    trip.driverName,
+  const distanceSource =
     gpsDistanceKm === null
       ? t('tripLog.marks.manual')
-      : t('tripLog.gpsDistance', {distance: formatKm(gpsDistanceKm)}),
-  ]);
+      : t('tripLog.gpsDistance', {distance: formatKm(gpsDistanceKm)});
 
   return (
     <Card className="flex-row items-center gap-3 p-3">
@@ -36,9 +32,14 @@ export function TripOverviewCard({trip}: {trip: Trip}): React.JSX.Element {
         <Text className="font-bold">
           {formatDate(toKstDate(trip.startedAt))} {formatTimeRange(trip)}
         </Text>
-        <Text className="text-sm text-foregroundMuted">
-          {details.join(' · ')}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text className="shrink text-sm text-foregroundMuted">
+            {getPlate(trip.vehicleId)} · {trip.driverName}
+          </Text>
+          <Text className="text-sm font-medium text-foregroundMuted">
+            {distanceSource}
+          </Text>
+        </View>
       </View>
       {gpsDistanceKm !== null && mayKeepTrack(trip) && (
         <IconButton

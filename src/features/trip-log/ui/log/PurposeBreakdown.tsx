@@ -51,7 +51,7 @@ export function PurposeBreakdown({
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-x-1 gap-y-2">
         {legendSegments.map(({field, labelKey, className}) => (
           <View
             key={field}
@@ -59,7 +59,7 @@ export function PurposeBreakdown({
             role="group"
             aria-label={`${t(labelKey)} ${formatKm(summary[field])}`}
             className="grow">
-            <View className="flex-row items-center gap-1.5">
+            <View className="flex-row items-center gap-1">
               <View className={cn('h-2 w-2 rounded-full', className)} />
               <Text className="text-xs text-foregroundMuted">
                 {t(labelKey)}

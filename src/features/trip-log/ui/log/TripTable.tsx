@@ -37,7 +37,7 @@ export function useTripColumns(): TableColumn<LocalTrip>[] {
     {title: t('tripLog.columns.time'), flex: 1.2, renderCell: formatTimeRange},
     {
       title: t('tripLog.columns.endpoints'),
-      flex: 2.2,
+      flex: 2,
       renderCell: trip => <EndpointsCell trip={trip} />,
     },
     {
@@ -57,7 +57,7 @@ export function useTripColumns(): TableColumn<LocalTrip>[] {
     },
     {
       title: t('tripLog.fields.purpose'),
-      flex: 1.5,
+      flex: 1.9,
       isNumeric: true,
       renderCell: trip => <TripTags trip={trip} />,
     },
