@@ -54,6 +54,8 @@ module.exports = {
     {
       ...commonOptions,
       displayName: 'node',
+      // A global lookup is slow in Jest's sandbox, and the optimiser makes millions.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [NATIVE_ADAPTER_DIRECTORY],
       setupFilesAfterEnv: ['./__tests__/support/cleanup.ts'],
