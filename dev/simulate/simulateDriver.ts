@@ -86,11 +86,14 @@ export async function simulateDriver(
     }
     await location.driveTo(stop);
     await delay(STOP_DURATION_MS);
-    const report = buildReport(stop);
-    await reportStopResult(services, stop, report);
-    console.log(
-      `${login.name}: stop ${stop.seq} ${report.status} (${stop.label})`,
-    );
+    // The route may have changed, or the driver signed out, during the drive.
+    if (findNextStop(tracking, route.id)?.id === stop.id) {
+      const report = buildReport(stop);
+      await reportStopResult(services, stop, report);
+      console.log(
+        `${login.name}: stop ${stop.seq} ${report.status} (${stop.label})`,
+      );
+    }
     stop = findNextStop(tracking, route.id);
   }
   await tracking.controls.requestStop();
