@@ -12,7 +12,7 @@ const MAX_LISTED_COLUMN_COUNT = 200;
 const TOTAL_TITLE =
   /^[[(<]?((총|전체)?합계|[총소누]?계|총합?|총?(주문)?건수|총주문|이상|(grand|sub)?totals?(orders)?|sum)[\])>]?[:(]?[\d,]*(건|명|곳|개|orders?|rows?)?\)?$/i;
 
-export interface TableLayout {
+interface TableLayout {
   header: TableRow | null;
   dataRows: TableRow[];
   mapping: ColumnMapping;

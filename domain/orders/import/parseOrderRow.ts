@@ -1,3 +1,4 @@
+import {parseAddress} from '../address/parseAddress';
 import {MAX_TEXT_LENGTHS} from '../limits';
 import {findDialableNumber, normalizePhoneNumber} from '../phoneNumber';
 import {isStreetAddress} from './cellContent';
@@ -16,7 +17,7 @@ function joinAddress({
   const isNew = (part: string): boolean =>
     !compactAddress.includes(part.replaceAll(' ', ''));
   return [
-    isNew(province) && isNew(district || province.slice(0, 2)) && province,
+    isNew(province) && parseAddress(address).province === null && province,
     isNew(district) && district,
     address,
     (isNew(addressDetail) || /^\d+$/.test(addressDetail)) && addressDetail,

@@ -1,21 +1,13 @@
+import {
+  ADDRESS,
+  FLORIST,
+  OTHER_ADDRESS,
+  parseCells,
+  parseLines,
+  PHONE,
+} from '@tests/support/parseOrderText';
 import * as fc from 'fast-check';
-import Papa from 'papaparse';
 import {orderCallables} from '../../api/orders';
-import {parseSheets} from './parseSheets';
-import {splitText} from './splitText';
-
-const ADDRESS = '서울 마포구 월드컵로 212';
-const OTHER_ADDRESS = '서울 용산구 녹사평대로 150';
-const PHONE = '010-0000-7001';
-const FLORIST = {label: '푸른꽃집', address: ADDRESS};
-
-function parseLines(lines, options) {
-  return parseSheets([{...splitText(lines.join('\n')), name: ''}], options);
-}
-
-function parseCells(rows, options) {
-  return parseLines([Papa.unparse(rows, {delimiter: '\t'})], options);
-}
 
 describe('"label, address" lines', () => {
   it('splits at the first comma', () => {
@@ -61,117 +53,6 @@ describe('"label, address" lines', () => {
       ]);
     },
   );
-});
-
-describe('headers', () => {
-  it.each([
-    [
-      'Smart Store',
-      '구매자명|수취인명|수취인연락처1|통합배송지|배송메세지|주문번호',
-    ],
-    [
-      'Coupang',
-      '구매자|수취인이름|수취인전화번호|수취인 주소|배송메세지|주문번호',
-    ],
-    [
-      'Cafe24',
-      '주문자명|수령인|수령인 휴대전화|수령인 주소(전체)|배송메시지|주문번호',
-    ],
-    [
-      'CJ',
-      '보내는분주소|받는분성명|받는분전화번호|받는분주소(전체, 분할)|배송메세지1|고객주문번호',
-    ],
-    ['plain Korean', '담당|상호 (필수)|전화번호|배송 주소*|비고|주문 번호'],
-    [
-      'English',
-      'Buyer|Customer Name|Phone number|Shipping address|Notes|Order ID',
-    ],
-  ])('recognises %s titles', (_source, titles) => {
-    const rows = [
-      titles.split('|'),
-      ['다른 사람', '푸른꽃집', PHONE, ADDRESS, '문 앞', 'A-1'],
-    ];
-
-    expect(parseCells(rows).orders).toMatchObject([
-      {
-        ...FLORIST,
-        phoneNumber: PHONE,
-        instructions: '문 앞',
-        externalOrderId: 'A-1',
-      },
-    ]);
-  });
-
-  it("takes the recipient's columns when the sender's have the same titles", () => {
-    const rows = [
-      ['보내는 분', '', '받는 분', ''],
-      ['이름', '주소', '이름', '주소'],
-      ['길상사', OTHER_ADDRESS, '푸른꽃집', ADDRESS],
-    ];
-
-    expect(parseCells(rows).orders).toMatchObject([FLORIST]);
-  });
-
-  it('skips a letterhead, a repeated header and a total row', () => {
-    const rows = [
-      ['상호', '길상사', '주소', OTHER_ADDRESS, '전화', PHONE],
-      ['이름', '주소'],
-      ['푸른꽃집', ADDRESS],
-      ['이름', '주소'],
-      ['합 계', '1건'],
-    ];
-
-    expect(parseCells(rows)).toMatchObject({
-      orders: [{rowNumber: 3}],
-      errors: [],
-    });
-  });
-
-  it('asks for a mapping when only the buyer is named', () => {
-    expect(
-      parseCells([
-        ['주문자명', '주소'],
-        ['푸른꽃집', ADDRESS],
-      ]).mappingStatus,
-    ).toBe('incomplete');
-  });
-
-  it("applies the user's mapping", () => {
-    const rows = [
-      ['주문자명', '주소'],
-      ['푸른꽃집', ADDRESS],
-    ];
-
-    expect(
-      parseCells(rows, {mapping: {label: 0, address: 1}}).orders,
-    ).toMatchObject([FLORIST]);
-  });
-
-  it('infers the columns of cells that are copied without a header', () => {
-    expect(
-      parseCells([['1', '푸른꽃집', PHONE, ADDRESS, '101동 202호', '문 앞']])
-        .orders,
-    ).toMatchObject([
-      {
-        label: '푸른꽃집',
-        address: `${ADDRESS} 101동 202호`,
-        phoneNumber: PHONE,
-        instructions: '문 앞',
-      },
-    ]);
-  });
-
-  it('reports a first row that it leaves out as an unknown header', () => {
-    expect(
-      parseCells([
-        ['누구', '어디'],
-        ['푸른꽃집', ADDRESS],
-      ]),
-    ).toMatchObject({
-      orders: [FLORIST],
-      errors: [{rowNumber: 1, errorCode: 'unrecognizedHeader'}],
-    });
-  });
 });
 
 describe('cells', () => {

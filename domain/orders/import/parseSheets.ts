@@ -32,6 +32,7 @@ export function parseSheets(
       ...parseTable(sheets[sheetIndex], options.mapping),
       sheetIndex,
     }));
+  // A sheet of notes has no orders, no known titles and one column, so it ranks last.
   const [parsedSheet] = sortBy(candidates, [
     ({orders}) => (orders.length > 0 ? 0 : 1),
     ({mappingStatus}) => MAPPING_STATUS_ORDER.indexOf(mappingStatus),
