@@ -1,3 +1,4 @@
+import {sortBy} from 'es-toolkit';
 import type {Visit} from '../schedule';
 import {getIterationCount, type Budget} from './budget';
 import {buildProblem} from './problem/problem';
@@ -8,16 +9,28 @@ import {removeCrossings} from './search/removeCrossings';
 import {createSearch} from './search/search';
 
 const DEFAULT_SEED = 1;
+const LATITUDE_BANDS_PER_DEGREE = 40;
+
+/** Gives nearby orders nearby node numbers, so that their matrix entries share CPU cache lines. */
+function sortByProximity<TOrder extends Visit>(
+  orders: readonly TOrder[],
+): TOrder[] {
+  return sortBy(orders, [
+    order => Math.floor(order.lat * LATITUDE_BANDS_PER_DEGREE),
+    'lng',
+  ]);
+}
 
 export function solveRequest<TOrder extends Visit>(
   request: PlanRequest<TOrder>,
   budget: Budget,
 ): TOrder[][] {
-  const {drivers, orders, seed = DEFAULT_SEED} = request;
+  const {drivers, seed = DEFAULT_SEED} = request;
+  const orders = sortByProximity(request.orders);
   if (orders.length === 0) {
     return drivers.map(() => []);
   }
-  const search = createSearch(buildProblem(request), seed);
+  const search = createSearch(buildProblem({...request, orders}), seed);
   constructSolution(search);
   annealSolution(search, getIterationCount(budget, search.problem));
   removeCrossings(search);

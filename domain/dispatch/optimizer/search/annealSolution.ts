@@ -6,25 +6,34 @@ import type {Search} from './search';
 
 /** The temperature, the weights and the prices are constant within a round. */
 const ROUND_ITERATIONS_PER_ORDER = 0.05;
+/** The weights need this many rounds to grow to their maximum, so a short phase has shorter rounds. */
+const TARGET_ROUND_COUNT = 400;
 
 /** Improves a balanced solution by simulated annealing. The result is balanced. */
 export function annealSolution(search: Search, iterationCount: number): void {
-  const {problem, solution, objective} = search;
-  const roundLength = Math.ceil(
-    problem.orderCount * ROUND_ITERATIONS_PER_ORDER,
-  );
+  const {problem, solution} = search;
   const best = new BestSolution(problem, solution);
-  for (const phase of buildPhases(problem.orderCount)) {
-    const roundCount = (iterationCount * phase.iterationShare) / roundLength;
-    objective.resetWeights();
-    for (let round = 0; round < roundCount; round++) {
-      const temperature = prepareRound(search, phase, round / roundCount);
-      for (let iteration = 0; iteration < roundLength; iteration++) {
-        runIteration(search, temperature);
-      }
-      best.update();
-    }
+  for (const phase of buildPhases(problem.orderCount, iterationCount)) {
+    runPhase(search, phase, best);
     solution.setSequences(best.sequences);
+  }
+}
+
+function runPhase(search: Search, phase: Phase, best: BestSolution): void {
+  const roundLength = Math.ceil(
+    Math.min(
+      search.problem.orderCount * ROUND_ITERATIONS_PER_ORDER,
+      phase.iterationCount / TARGET_ROUND_COUNT,
+    ),
+  );
+  const roundCount = Math.ceil(phase.iterationCount / roundLength);
+  search.objective.resetWeights();
+  for (let round = 0; round < roundCount; round++) {
+    const temperature = prepareRound(search, phase, round / roundCount);
+    for (let iteration = 0; iteration < roundLength; iteration++) {
+      runIteration(search, temperature);
+    }
+    best.update();
   }
 }
 

@@ -1,11 +1,9 @@
-import {clamp} from 'es-toolkit';
+import {clamp, range} from 'es-toolkit';
 
 /** A value that changes geometrically during a phase, in units of `spacingKm`. */
 export type Ramp = readonly [start: number, end: number];
 
-/** One annealing run, which starts from the best solution of the phases before it. */
-export interface Phase {
-  iterationShare: number;
+interface PhaseSettings {
   temperature: Ramp;
   /** Per minute of lateness. */
   latenessWeight: Ramp;
@@ -15,12 +13,16 @@ export interface Phase {
   priceStep: Ramp;
 }
 
+/** One annealing run, which starts from the best solution of the phases before it. */
+export interface Phase extends PhaseSettings {
+  iterationCount: number;
+}
+
 /** Far enough apart to rank solutions by the priorities of `planRoutes`. In units of `spacingKm`. */
 export const STRICT_WEIGHTS = {imbalance: 1e12, lateness: 1e5, crossing: 1e3};
 
 /** Low penalties let the search pass through invalid solutions on its way to better valid ones. */
-const EXPLORATION: Phase = {
-  iterationShare: 0.8,
+const EXPLORATION: PhaseSettings = {
   temperature: [0.9, 0.08],
   latenessWeight: [0.15, 2],
   crossingWeight: [0.3, 4],
@@ -29,35 +31,49 @@ const EXPLORATION: Phase = {
 };
 
 /** Cool enough to keep the overall shape of the routes. */
-const REFINEMENT: Phase = {
+const REFINEMENT: PhaseSettings = {
   ...EXPLORATION,
-  iterationShare: 0.16,
   temperature: [0.25, 0.04],
 };
 
-const DESCENT: Phase = {
+const DESCENT: PhaseSettings = {
   ...EXPLORATION,
-  iterationShare: 0.04,
   temperature: [0.05, 0.004],
   latenessWeight: [STRICT_WEIGHTS.lateness, STRICT_WEIGHTS.lateness],
   crossingWeight: [STRICT_WEIGHTS.crossing, STRICT_WEIGHTS.crossing],
   minImbalanceWeight: [STRICT_WEIGHTS.imbalance, STRICT_WEIGHTS.imbalance],
 };
 
+const ITERATION_SHARES = {exploration: 0.8, refinement: 0.16, descent: 0.04};
+
 // With few orders, the result depends on the shape that the routes happen to settle into, and the
 // best of several short explorations beats one long one.
-const SINGLE_EXPLORATION_ORDER_COUNT = 900;
+const MAX_EXPLORED_ORDER_COUNT = 900;
 const MAX_EXPLORATION_COUNT = 6;
+const MIN_ITERATIONS_PER_EXPLORATION = 500;
 
-export function buildPhases(orderCount: number): Phase[] {
+export function buildPhases(
+  orderCount: number,
+  iterationCount: number,
+): Phase[] {
+  const affordableCount = Math.min(
+    MAX_EXPLORED_ORDER_COUNT / orderCount,
+    iterationCount / MIN_ITERATIONS_PER_EXPLORATION,
+  );
   const explorationCount = clamp(
-    Math.floor(SINGLE_EXPLORATION_ORDER_COUNT / orderCount),
+    Math.floor(affordableCount),
     1,
     MAX_EXPLORATION_COUNT,
   );
-  const explorations = Array.from({length: explorationCount}, () => ({
-    ...EXPLORATION,
-    iterationShare: EXPLORATION.iterationShare / explorationCount,
-  }));
-  return [...explorations, REFINEMENT, DESCENT];
+  const buildPhase = (settings: PhaseSettings, share: number): Phase => ({
+    ...settings,
+    iterationCount: Math.ceil(iterationCount * share),
+  });
+  return [
+    ...range(explorationCount).map(() =>
+      buildPhase(EXPLORATION, ITERATION_SHARES.exploration / explorationCount),
+    ),
+    buildPhase(REFINEMENT, ITERATION_SHARES.refinement),
+    buildPhase(DESCENT, ITERATION_SHARES.descent),
+  ];
 }

@@ -4,17 +4,18 @@ import {resolveDrafts} from './resolveDrafts';
 import type {Search} from './search';
 import {tryLocalMoves} from './tryLocalMoves';
 
-const NODE_PAIRS_PER_ITERATION = 120;
+/** Counting work, not nodes, keeps the time of an iteration independent of how the orders lie. */
+const LOCAL_WORK_PER_ITERATION = 140;
 
-/** Tries one ruin and recreate, then the local moves of many node pairs, which are far cheaper. */
+/** Tries one ruin and recreate, then many local moves, which are far cheaper. */
 export function runIteration(search: Search, temperature: number): void {
   insertOrders(search, removeStrings(search));
   resolveDrafts(search, drawMaxCost(search, temperature));
 
-  let pairCount = 0;
-  while (pairCount < NODE_PAIRS_PER_ITERATION) {
+  let work = 0;
+  while (work < LOCAL_WORK_PER_ITERATION) {
     const node = search.random.nextInt(0, search.problem.endNode - 1);
-    pairCount += tryLocalMoves(search, node, drawMaxCost(search, temperature));
+    work += tryLocalMoves(search, node, drawMaxCost(search, temperature));
   }
 }
 

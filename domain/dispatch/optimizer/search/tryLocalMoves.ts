@@ -13,10 +13,11 @@ const LAST_NODE_RADIUS = 3.5;
 const MAX_REPAIR_ALLOWANCE = 5;
 
 const REPAIR_PROBABILITY = 0.05;
+const WORK_PER_DRAFT = 8;
 
 /**
  * Commits the first move that joins `node` to one of its neighbours and adds less than `maxCost`.
- * Returns the number of node pairs that it examined, at least 1.
+ * Returns the work done, at least 1, in units of one examined neighbour.
  */
 export function tryLocalMoves(
   search: Search,
@@ -27,20 +28,19 @@ export function tryLocalMoves(
   const maxEstimate = maxCost + drawRepairAllowance(search, node);
   const radiusKm = getRadiusKm(search, node) + maxEstimate;
   const candidates = neighbors[node];
-  let rank = 0;
-  while (
-    rank < candidates.length &&
-    legs.getDistanceKm(node, candidates[rank]) <= radiusKm
-  ) {
-    if (
-      draftMove(search, node, candidates[rank], maxEstimate) &&
-      resolveDrafts(search, maxCost)
-    ) {
+  let work = 1;
+  for (let rank = 0; rank < candidates.length; rank++) {
+    const neighbor = candidates[rank];
+    if (legs.getDistanceKm(node, neighbor) > radiusKm) {
       break;
     }
-    rank++;
+    const isDrafted = draftMove(search, node, neighbor, maxEstimate);
+    work += isDrafted ? WORK_PER_DRAFT : 1;
+    if (isDrafted && resolveDrafts(search, maxCost)) {
+      break;
+    }
   }
-  return rank + 1;
+  return work;
 }
 
 const draftMove: LocalMove = (search, node, neighbor, maxCost) => {
