@@ -64,6 +64,18 @@ it('skips an order number of an earlier import', async () => {
   expect(await importOrders([NUMBERED_ROW])).toEqual({importedCount: 0});
 });
 
+it('skips an imported order number that sorts after many other imported ones', async () => {
+  const buildRows = numbers =>
+    [...numbers].map((externalOrderId, rowNumber) => ({
+      ...ROW,
+      externalOrderId,
+      rowNumber,
+    }));
+  await importOrders(buildRows('BCDEFGHIJK'));
+
+  expect(await importOrders(buildRows('AK'))).toEqual({importedCount: 1});
+});
+
 it('imports the order number of a deleted order again', async () => {
   await importOrders([NUMBERED_ROW]);
   await callApi('deleteOrders', {
