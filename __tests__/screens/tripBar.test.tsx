@@ -95,6 +95,16 @@ it('asks for consent before it records', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says why Stop failed if storage is full', async () => {
+  await launchAs(driver);
+  await startTrip();
+  app.device.platform.storage.setIsFull(true);
+
+  await app.press('Stop trip');
+
+  expect(await app.findByText(/Check its free storage/)).toBeOnTheScreen();
+});
+
 describe('permissions', () => {
   it('asks for location, then for "Always", then starts', async () => {
     await launchAs(driver, {location: 'denied'});

@@ -147,7 +147,7 @@ describe('wrong positions', () => {
     ).toBe(0);
   });
 
-  it('adds nothing for one outlier anywhere in a drive', () => {
+  it('adds nothing for one outlier anywhere in a drive', async () => {
     const property = fc.property(
       fc.nat(100),
       fc.integer({min: 100, max: 20_000}),
@@ -163,7 +163,7 @@ describe('wrong positions', () => {
       },
     );
 
-    fc.assert(property, {seed: 1});
+    await fc.assert(property, {seed: 1});
   });
 });
 
@@ -179,15 +179,15 @@ describe('position noise', () => {
     maxLength: 101,
   });
 
-  it('adds no distance while standing still', () => {
+  it('adds no distance while standing still', async () => {
     const property = fc.property(errorsArbitrary, errors => {
       expect(measureM(addNoise(buildStandstill(101), errors))).toBe(0);
     });
 
-    fc.assert(property, {seed: 1});
+    await fc.assert(property, {seed: 1});
   });
 
-  it('leaves distanceKm equal to the length of the accepted points', () => {
+  it('leaves distanceKm equal to the length of the accepted points', async () => {
     const property = fc.property(errorsArbitrary, errors => {
       const {track, acceptedPoints} = replayFixes(
         addNoise(buildDrive(1000), errors),
@@ -199,7 +199,7 @@ describe('position noise', () => {
       );
     });
 
-    fc.assert(property, {seed: 1});
+    await fc.assert(property, {seed: 1});
   });
 });
 

@@ -98,6 +98,8 @@ test('outbox', async ({openApp}) => {
   await captureVariants(page, 'outbox-refused');
 
   await getButton('삭제').click();
+  // The confirmation opens under the pointer, and a phone has no hover state.
+  await page.mouse.move(0, 0);
   await captureState(page, 'outbox-discard-sheet');
 });
 

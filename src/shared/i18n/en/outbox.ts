@@ -4,7 +4,7 @@ export const outbox = {
   refused: 'Some changes could not be sent',
   title: 'Waiting to be sent',
   message:
-    'These are saved on this device and are sent automatically once it is online.',
+    'These are saved on this device and retried automatically until they are sent.',
   empty: 'Everything has been sent.',
   waitingForConnection: 'No connection',
   sending: 'Sending',

@@ -3,13 +3,13 @@ export const outbox = {
   delayed: '전송하고 있습니다',
   refused: '전송하지 못한 항목이 있습니다',
   title: '전송 대기',
-  message: '휴대폰에 저장되어 있으며, 연결되면 자동으로 전송됩니다.',
+  message: '이 기기에 저장되어 있으며, 전송될 때까지 자동으로 다시 시도합니다.',
   empty: '모두 전송했습니다.',
   waitingForConnection: '연결 대기 중',
   sending: '전송 중',
   rejected: '거부됨',
   storageFailed:
-    '휴대폰에 저장하지 못했습니다. 저장 공간을 확인하고 다시 시도해 주세요.',
+    '기기에 저장하지 못했습니다. 저장 공간을 확인하고 다시 시도해 주세요.',
   discard: {
     action: '삭제',
     title: '전송하지 않고 삭제할까요?',
