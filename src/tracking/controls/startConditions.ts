@@ -1,9 +1,9 @@
+import {getTripOrderingKey} from '@/entities/trip/model/tripOrderingKey';
 import type {PendingOperation} from '@/shared/outbox/outboxOperation';
 import type {QueryState} from '@/shared/query/liveQuery';
 import type {Member} from '@domain/model/member';
 import type {Trip} from '@domain/model/trip';
 import type {Vehicle} from '@domain/model/vehicle';
-import {getTripOrderingKey} from '../recording/tripRequests';
 
 /** Returns the last vehicle, else the member's default one. A deleted vehicle is skipped. */
 export function selectVehicle(

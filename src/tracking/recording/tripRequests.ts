@@ -1,16 +1,13 @@
+import {getTripOrderingKey} from '@/entities/trip/model/tripOrderingKey';
 import {formatKm} from '@/shared/i18n/formatters';
 import type {OutboxRequest} from '@/shared/outbox/outboxOperation';
+import {MAX_TRACK_CHUNK_POINT_COUNT} from '@domain/api/trips';
 import {MS_PER_MINUTE, type EpochMs} from '@domain/time/units';
 import {chunk} from 'es-toolkit';
 import type {EndedTrip, TripIdentity} from './recordingState';
 import type {TripDraft} from './tripDraft';
 
 const CHUNK_DURATION_MS = MS_PER_MINUTE;
-const MAX_CHUNK_POINT_COUNT = 500;
-
-export function getTripOrderingKey(tripId: string): string {
-  return `trip/${tripId}`;
-}
 
 /** Offline, a chunk fills up first, so that days without a connection sync in a few requests. */
 export function isChunkDue(
@@ -20,7 +17,7 @@ export function isChunkDue(
 ): boolean {
   const ageMs = now - (unqueuedPoints.at(0)?.timestampMs ?? now);
   return (
-    unqueuedPoints.length >= MAX_CHUNK_POINT_COUNT ||
+    unqueuedPoints.length >= MAX_TRACK_CHUNK_POINT_COUNT ||
     (isOnline && ageMs >= CHUNK_DURATION_MS)
   );
 }
@@ -29,7 +26,7 @@ export function buildChunkRequests({
   identity: {tripId, plate},
   unqueuedPoints,
 }: TripDraft): OutboxRequest[] {
-  return chunk(unqueuedPoints, MAX_CHUNK_POINT_COUNT).map(points => ({
+  return chunk(unqueuedPoints, MAX_TRACK_CHUNK_POINT_COUNT).map(points => ({
     name: 'uploadTrackChunk',
     payload: {tripId, points},
     orderingKey: `track/${tripId}`,
