@@ -1,6 +1,7 @@
 import {SEOUL_CITY_HALL} from '@dev/fixtures/builders';
 import {saveLivePosition} from '@dev/fixtures/saveLivePosition';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
+import {accountHandlers} from '@functions/accounts/handlers';
 import {
   readStoredDocument,
   readStoredDocuments,
@@ -131,3 +132,20 @@ it('reactivateMember reverses a deactivation', async () => {
 
   expect(await readStoredDocument('members', driver.id)).toEqual(driver);
 });
+
+it.each([
+  'issueInvite',
+  'updateMember',
+  'deactivateMember',
+  'reactivateMember',
+])(
+  '%s refuses an admin who was deactivated after the request was authorised',
+  async name => {
+    await updateStoredDocument('members', admin.id, {active: false});
+    const request = buildMemberUpdate(admin, {email: 'other@example.com'});
+
+    await expect(
+      accountHandlers[name](request, {member: admin}),
+    ).rejects.toMatchObject({errorCode: 'permissionDenied'});
+  },
+);

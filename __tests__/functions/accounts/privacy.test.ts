@@ -1,4 +1,5 @@
 import {SEOUL_CITY_HALL} from '@dev/fixtures/builders';
+import {buildStopResultRequest} from '@dev/fixtures/buildStopResultRequest';
 import {saveLivePosition} from '@dev/fixtures/saveLivePosition';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {buildTrackPoints} from '@dev/fixtures/tripPayloads';
@@ -79,6 +80,32 @@ describe.each([
       originCell: null,
       destCell: null,
     });
+  });
+});
+
+describe('a driver without consent', () => {
+  beforeEach(() => callAs(driver, 'setLocationConsent', {isGranted: false}));
+
+  it('can complete a stop', async () => {
+    const {route, orders} = await savePublishedRoute(driver, {stopCount: 1});
+
+    await callAs(
+      driver,
+      'setStopResult',
+      buildStopResultRequest(route.stops[0]),
+    );
+
+    expect((await readStoredDocument('orders', orders[0].id)).status).toBe(
+      'delivered',
+    );
+  });
+
+  it('can enter a trip by hand', async () => {
+    const client = await createTripClient(driver, vehicle);
+
+    const tripId = await client.addTrip({startedAt: getPastInstant(0)});
+
+    expect((await readStoredDocument('trips', tripId)).distanceKm).toBe(10);
   });
 });
 

@@ -8,10 +8,7 @@ import {
 } from '../database/database';
 import {withdrawLocationConsent} from '../privacy/locationConsent';
 import {applyDeactivation} from './members/applyDeactivation';
-import {
-  assertAdminRemains,
-  readOtherActiveMembers,
-} from './members/revokeAdminAccess';
+import {assertAdminRemains, readOtherActiveMembers} from './members/lastAdmin';
 
 function leaveCompany(uid: string): Promise<Member | undefined> {
   return runTransaction(async transaction => {

@@ -3,17 +3,14 @@ import {INVITE_VALIDITY_DAYS} from '@domain/model/invite';
 import {MS_PER_DAY} from '@domain/time/units';
 import {hash} from 'node:crypto';
 import type {Handler} from '../../callable/handler';
-import {
-  getCollection,
-  readDocuments,
-  runTransaction,
-} from '../../database/database';
+import {getCollection, readDocuments} from '../../database/database';
 import {assertAssignableVehicle} from '../../vehicles/assertAssignableVehicle';
+import {runAdminTransaction} from '../runAdminTransaction';
 import {generateInviteToken, hashInviteToken} from './inviteTokens';
 
 /** Creates no user yet: the admin may not own the address, and a user would stop its owner from signing up. */
 export const issueInvite: Handler<'issueInvite'> = (fields, {member: issuer}) =>
-  runTransaction(async transaction => {
+  runAdminTransaction(issuer, async transaction => {
     const {companyId} = issuer;
     const [existingMember] = await readDocuments(
       getCollection('members')

@@ -5,7 +5,7 @@ import {
   readRoutesWithPendingStops,
   unassignPendingStops,
 } from '../../routes/unassignPendingStops';
-import {expireIssuedInvites} from './revokeAdminAccess';
+import {expireIssuedInvites} from '../invites/expireIssuedInvites';
 
 /** Ends the member's access and open work. It reads and then writes, so no read may follow it. */
 export async function applyDeactivation(

@@ -1,17 +1,18 @@
 import type {Handler} from '../../callable/handler';
-import {getCollection, runTransaction} from '../../database/database';
+import {getCollection} from '../../database/database';
 import {readCompanyDocument} from '../../database/readCompanyDocument';
+import {runAdminTransaction} from '../runAdminTransaction';
 import {applyDeactivation} from './applyDeactivation';
-import {assertAdminRemains, readOtherActiveMembers} from './revokeAdminAccess';
+import {assertAdminRemains, readOtherActiveMembers} from './lastAdmin';
 
 export const deactivateMember: Handler<'deactivateMember'> = (
   {memberId},
-  {member: {companyId}},
+  {member: admin},
 ) =>
-  runTransaction(async transaction => {
+  runAdminTransaction(admin, async transaction => {
     const member = await readCompanyDocument(
       getCollection('members').doc(memberId),
-      companyId,
+      admin.companyId,
       transaction,
     );
     assertAdminRemains(await readOtherActiveMembers(member, transaction));

@@ -1,17 +1,14 @@
 import type {Handler} from '../../callable/handler';
-import {
-  getCollection,
-  runTransaction,
-  updateDocument,
-} from '../../database/database';
+import {getCollection, updateDocument} from '../../database/database';
 import {readCompanyDocument} from '../../database/readCompanyDocument';
+import {runAdminTransaction} from '../runAdminTransaction';
 
 export const reactivateMember: Handler<'reactivateMember'> = (
   {memberId},
-  {member: {companyId}},
+  {member: admin},
 ) =>
-  runTransaction(async transaction => {
+  runAdminTransaction(admin, async transaction => {
     const reference = getCollection('members').doc(memberId);
-    await readCompanyDocument(reference, companyId, transaction);
+    await readCompanyDocument(reference, admin.companyId, transaction);
     updateDocument(transaction, reference, {active: true, deactivatedAt: null});
   });

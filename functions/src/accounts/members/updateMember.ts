@@ -1,24 +1,19 @@
 import type {Handler} from '../../callable/handler';
-import {
-  getCollection,
-  runTransaction,
-  updateDocument,
-} from '../../database/database';
+import {getCollection, updateDocument} from '../../database/database';
 import {readCompanyDocument} from '../../database/readCompanyDocument';
 import {assertAssignableVehicle} from '../../vehicles/assertAssignableVehicle';
 import {setMemberClaims} from '../authUsers';
-import {
-  assertAdminRemains,
-  expireIssuedInvites,
-  readOtherActiveMembers,
-} from './revokeAdminAccess';
+import {expireIssuedInvites} from '../invites/expireIssuedInvites';
+import {runAdminTransaction} from '../runAdminTransaction';
+import {assertAdminRemains, readOtherActiveMembers} from './lastAdmin';
 
 export const updateMember: Handler<'updateMember'> = async (
   {memberId, ...fields},
-  {member: {companyId}},
+  {member: admin},
 ) => {
+  const {companyId} = admin;
   const reference = getCollection('members').doc(memberId);
-  const updatedMember = await runTransaction(async transaction => {
+  const updatedMember = await runAdminTransaction(admin, async transaction => {
     const member = await readCompanyDocument(reference, companyId, transaction);
     await assertAssignableVehicle(
       fields.defaultVehicleId,
