@@ -70,6 +70,14 @@ it("opens the depot from a new company's checklist", async () => {
   expect(await app.findByRole('heading', {name: 'Depot'})).toBeOnTheScreen();
 });
 
+it('hides a dismissed checklist', async () => {
+  await app.findByText('10,000.0 km');
+
+  await app.press('Hide the checklist');
+
+  expect(app.queryByText('Get ready to dispatch')).toBeNull();
+});
+
 it('asks before discarding typed text', async () => {
   await app.press('Add vehicle');
   await app.fill('Plate', '34나7812');

@@ -43,6 +43,15 @@ test('company setup', async ({openApp}) => {
   await expect(page.getByText('첫 차량을 등록해 주세요')).toBeVisible();
   await captureState(page, 'vehicles-empty');
 
+  await page.getByRole('button', {name: '차량 등록'}).last().click();
+  await page.getByLabel('차량 번호').fill('12가3456');
+  await page.getByLabel('차종').fill('포터 II');
+  await page.getByLabel('시작 계기판 거리').fill('10,000');
+  await page.getByRole('button', {name: '저장'}).click();
+  await expect(page.getByText('첫 배차 준비하기')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureState(page, 'setup-checklist');
+
   await page.goto('/drivers');
   await expect(page.getByText('함께 일할 기사를 초대해 주세요')).toBeVisible();
   await captureState(page, 'drivers-empty');

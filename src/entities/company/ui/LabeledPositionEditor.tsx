@@ -7,6 +7,7 @@ import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {nameField} from '@domain/api/accountFields';
 import type {Position} from '@domain/geo/position';
 import type {LabeledPosition} from '@domain/model/company';
+import {useNavigation} from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -37,6 +38,15 @@ export function LabeledPositionEditor({
     label: savedPosition?.label ?? defaultLabel,
   });
   const removeSheet = useDisclosure();
+  const navigation = useNavigation();
+
+  async function saveAndClose(position: LabeledPosition | null): Promise<void> {
+    await onSave(position);
+    // The user may have left during a slow request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   return (
     <>
@@ -54,7 +64,7 @@ export function LabeledPositionEditor({
         initialPosition={savedPosition}
         approximatePosition={approximatePosition}
         onConfirm={position =>
-          form.handleSubmit(({label}) => onSave({...position, label}))()
+          form.handleSubmit(({label}) => saveAndClose({...position, label}))()
         }
         secondaryAction={
           savedPosition && (
@@ -73,7 +83,7 @@ export function LabeledPositionEditor({
           title={t('company.position.removeTitle')}
           message={t('company.position.removeMessage')}
           confirmTitle={t('company.position.remove')}
-          onConfirm={() => onSave(null)}
+          onConfirm={() => saveAndClose(null)}
           onClose={removeSheet.close}
         />
       )}

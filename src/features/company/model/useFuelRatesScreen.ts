@@ -12,7 +12,7 @@ import {
   type FuelRatePeriod,
 } from '@domain/company/fuelRates';
 import {getFuelRateKrwPerKm} from '@domain/model/company';
-import {toKstMonth} from '@domain/time/kst';
+import {toKstMonth, type KstMonth} from '@domain/time/kst';
 import {useTranslation} from 'react-i18next';
 
 type FuelRateChange = CallableRequest<'setFuelRate'>;
@@ -25,6 +25,7 @@ interface FuelRatesScreenModel {
   submission: FormSubmission;
   currentRateKrwPerKm: number;
   periods: FuelRatePeriod[];
+  changeMonth(month: KstMonth): void;
 }
 
 export function useFuelRatesScreen(): FuelRatesScreenModel {
@@ -49,5 +50,10 @@ export function useFuelRatesScreen(): FuelRatesScreenModel {
     submission,
     currentRateKrwPerKm: getFuelRateKrwPerKm(company, currentMonth),
     periods: listFuelRatePeriods(company.fuelRates),
+    changeMonth(month) {
+      form.setValue('month', month);
+      // By default a past month is a correction, which must not change the months settled since.
+      form.setValue('scope', month < currentMonth ? 'singleMonth' : 'onward');
+    },
   };
 }

@@ -3,21 +3,18 @@ import {useMembership} from '@/shared/auth/useSession';
 import {useServices} from '@/shared/services/ServicesContext';
 import {Screen} from '@/shared/ui/Screen';
 import type {LabeledPosition} from '@domain/model/company';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 export function DepotScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const {callApi, toasts} = useServices();
   const {company} = useMembership();
-  const navigation = useNavigation();
 
   async function saveDepot(depot: LabeledPosition | null): Promise<void> {
     await callApi('setDepot', {depot});
     toasts.showToast(
       t(depot ? 'company.depot.saved' : 'company.depot.removed'),
     );
-    navigation.goBack();
   }
 
   return (

@@ -15,7 +15,8 @@ import {FuelRateHistory} from './FuelRateHistory';
 export function FuelRatesScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const {formatKrw, formatMonth} = useFormatters();
-  const {form, submission, currentRateKrwPerKm, periods} = useFuelRatesScreen();
+  const {form, submission, currentRateKrwPerKm, periods, changeMonth} =
+    useFuelRatesScreen();
   const {control} = form;
   const [month, scope] = useWatch({control, name: ['month', 'scope']});
 
@@ -44,10 +45,7 @@ export function FuelRatesScreen(): React.JSX.Element {
           inputMode="numeric"
         />
         <Field label={t('company.fuelRate.month')}>
-          <MonthStepper
-            value={month}
-            onChange={value => form.setValue('month', value)}
-          />
+          <MonthStepper value={month} onChange={changeMonth} />
         </Field>
         <FormSegmentedField
           control={control}

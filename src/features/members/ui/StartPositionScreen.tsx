@@ -6,14 +6,12 @@ import {useServices} from '@/shared/services/ServicesContext';
 import {ItemScreen} from '@/shared/ui/ItemScreen';
 import {Screen} from '@/shared/ui/Screen';
 import type {LabeledPosition} from '@domain/model/company';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 export function StartPositionScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const {callApi, toasts} = useServices();
   const {company} = useMembership();
-  const navigation = useNavigation();
   const [{memberId}] = useScreenParams('StartPosition');
   const membersQuery = useMembers();
   const title = t('members.startPosition.title');
@@ -25,7 +23,6 @@ export function StartPositionScreen(): React.JSX.Element {
     toasts.showToast(
       t(`members.startPosition.${startPosition ? 'saved' : 'removed'}`),
     );
-    navigation.goBack();
   }
 
   return (

@@ -5,6 +5,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {IconButton} from '@/shared/ui/IconButton';
 import {QueryList} from '@/shared/ui/QueryList';
 import {Screen} from '@/shared/ui/Screen';
+import {SectionHeading} from '@/shared/ui/SectionHeading';
 import Car from 'lucide-react-native/icons/car';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
@@ -19,14 +20,13 @@ export function VehiclesScreen(): React.JSX.Element {
   const model = useVehiclesScreen();
   const {vehiclesQuery, canEdit, isShowingDeleted, openCreateForm} = model;
   const openVehicle = canEdit ? model.openVehicle : undefined;
-  // Until the first vehicle exists, the empty state shows the next step.
-  const hasVehicles =
-    Boolean(vehiclesQuery.data?.length) || model.hasDeletedVehicles;
+  const vehicleCount = vehiclesQuery.data?.length ?? 0;
 
-  const header = canEdit && hasVehicles && (
+  // Until the first vehicle exists, the empty state shows the next step in place of the checklist.
+  const header = (vehicleCount > 0 || model.hasDeletedVehicles) && (
     <>
       <SetupChecklist />
-      {model.hasDeletedVehicles && (
+      {model.hasDeletedVehicles ? (
         <View role="radiogroup" className="flex-row gap-2">
           <Chip
             text={t('vehicles.inUse')}
@@ -39,6 +39,11 @@ export function VehiclesScreen(): React.JSX.Element {
             onPress={() => model.setIsShowingDeleted(true)}
           />
         </View>
+      ) : (
+        <SectionHeading
+          title={t('vehicles.inUse')}
+          detail={String(vehicleCount)}
+        />
       )}
     </>
   );

@@ -32,7 +32,8 @@ export const company = {
     scope: 'Applies to',
     scopes: {onward: 'From this month', singleMonth: 'This month only'},
     scopeHints: {
-      onward: 'Applies from {{month}}. Earlier months do not change.',
+      onward:
+        'Applies to {{month}} and every later month. Earlier months do not change.',
       singleMonth: 'Corrects {{month}}. Other months do not change.',
     },
     history: 'Rate history',

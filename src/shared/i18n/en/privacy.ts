@@ -15,7 +15,7 @@ export const privacy = {
     what: {
       title: 'What the company sees',
       message:
-        'Your current position and the tracks of your trips. A personal trip keeps no track.',
+        'Your current position and the tracks of your trips. Marking a trip as personal deletes its track.',
     },
     when: {
       title: 'When it is collected',

@@ -29,7 +29,8 @@ export const company = {
     scope: '적용 범위',
     scopes: {onward: '이 달부터', singleMonth: '이 달만'},
     scopeHints: {
-      onward: '{{month}}부터 적용하고, 그 전 달의 정산은 바뀌지 않습니다.',
+      onward:
+        '{{month}}부터 모든 달에 적용하고, 그 전 달의 정산은 바뀌지 않습니다.',
       singleMonth: '{{month}} 정산만 바로잡고, 다른 달은 바뀌지 않습니다.',
     },
     history: '단가 이력',
