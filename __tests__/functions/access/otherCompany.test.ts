@@ -4,6 +4,9 @@ import {createTestCompany} from '@tests/support/testCompany';
 import {noop} from 'es-toolkit';
 import {buildSampleRequests, createSampleCompany} from './sampleRequests';
 
+// The trip and the vehicle are read concurrently, so either can fail first.
+const TRIP_OR_VEHICLE_ERROR = /permissionDenied|notFound/;
+
 /** How each callable that takes an id refuses one of another company. */
 const EXPECTED_ERROR_CODES = {
   addTrip: 'notFound',
@@ -16,7 +19,7 @@ const EXPECTED_ERROR_CODES = {
   discardTrip: 'permissionDenied',
   editTrip: 'notFound',
   exportTripLog: 'notFound',
-  finishTrip: 'permissionDenied',
+  finishTrip: TRIP_OR_VEHICLE_ERROR,
   geocodeOrders: 'notFound',
   getTripTrack: 'notFound',
   issueInvite: 'notFound',
@@ -31,7 +34,7 @@ const EXPECTED_ERROR_CODES = {
   setOrderPosition: 'notFound',
   setStartPosition: 'notFound',
   setStopResult: 'notFound',
-  startTrip: 'permissionDenied',
+  startTrip: TRIP_OR_VEHICLE_ERROR,
   updateMember: 'notFound',
   updateOrder: 'notFound',
   updateVehicle: 'notFound',
@@ -93,7 +96,7 @@ it.each(Object.entries(EXPECTED_ERROR_CODES))(
   "%s refuses another company's ids with %s",
   async (name, errorCode) => {
     await expect(callApi(name, requests[name])).rejects.toMatchObject({
-      errorCode,
+      errorCode: expect.stringMatching(errorCode),
     });
   },
 );
