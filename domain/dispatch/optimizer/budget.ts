@@ -1,29 +1,39 @@
-import {clamp} from 'es-toolkit';
 import type {Problem} from './problem/problem';
 
 /** A budget counts iterations, not time, so that a result does not depend on the machine or its load. */
 export type Budget = (orderCount: number) => number;
 
-/** Small inputs converge in fewer iterations per order. */
-export const PLAN_BUDGET: Budget = orderCount =>
-  Math.min(orderCount * clamp(3 * orderCount, 80, 300), 100_000);
+const MIN_ITERATIONS_PER_ORDER = 100;
+const PLAN_ITERATIONS_PER_ORDER_PAIR = 4;
+const PLAN_ITERATIONS_AT_100_ORDERS = 44_000;
+const MAX_PLAN_ITERATION_COUNT = 100_000;
+const MAX_SEQUENCE_ITERATION_COUNT = 4000;
 
-export const SEQUENCE_BUDGET: Budget = orderCount =>
-  Math.min(orderCount * 100, 4000);
+/** Small inputs converge early. For larger ones the limit is how long a manager waits. */
+export const getPlanBudget: Budget = orderCount =>
+  Math.min(
+    orderCount *
+      Math.max(
+        MIN_ITERATIONS_PER_ORDER,
+        PLAN_ITERATIONS_PER_ORDER_PAIR * orderCount,
+      ),
+    PLAN_ITERATIONS_AT_100_ORDERS * Math.sqrt(orderCount / 100),
+    MAX_PLAN_ITERATION_COUNT,
+  );
 
-/** Gives every phase a few iterations on the smallest inputs. */
-const MIN_ITERATION_COUNT = 150;
+export const getSequenceBudget: Budget = orderCount =>
+  Math.min(orderCount * MIN_ITERATIONS_PER_ORDER, MAX_SEQUENCE_ITERATION_COUNT);
 
 /** Measured: `base` up to `BASE_STOP_COUNT` stops a route, plus `perStop` for each further stop. */
 const RELATIVE_ITERATION_TIMES = {
   distanceOnly: {base: 1, perStop: 0.007},
-  withCrossings: {base: 1.9, perStop: 0.06},
+  withCrossings: {base: 1.8, perStop: 0.06},
 };
 const BASE_STOP_COUNT = 20;
 
 /** Reduces the budget where an iteration is slower, so that the time depends on the order count alone. */
 export function getIterationCount(
-  budget: Budget,
+  getBudget: Budget,
   {orderCount, stopCountRanges, tracksCrossings}: Problem,
 ): number {
   const maxStopCount = Math.max(...stopCountRanges.map(range => range.max));
@@ -33,8 +43,5 @@ export function getIterationCount(
       tracksCrossings ? 'withCrossings' : 'distanceOnly'
     ];
   const timeFactor = base + perStop * excessStopCount;
-  return Math.max(
-    MIN_ITERATION_COUNT,
-    Math.round(budget(orderCount) / timeFactor),
-  );
+  return Math.ceil(getBudget(orderCount) / timeFactor);
 }

@@ -6,6 +6,7 @@ import {
 import {range} from 'es-toolkit';
 import {addDays} from '../../time/kst';
 import {buildFeedbackSequences} from '../learning/feedbackSequences';
+import {getLocationKey} from '../learning/locationKey';
 import {computePairBiases} from '../learning/pairBias';
 import {planRoutes} from './planRoutes';
 
@@ -44,6 +45,23 @@ describe('planRoutes with learned biases', () => {
 
   it('keeps the shortest sequence after one day', () => {
     expect(planAfterSwaps(1, nearbyPair)).toEqual(['a', 'b', 'c', 'd']);
+  });
+
+  it('collects the bias of two addresses with several orders only once', () => {
+    const addresses = [
+      buildVisit('a', {eastM: 1000}),
+      buildVisit('b', {eastM: 1050}),
+      buildVisit('c', {northM: 50, eastM: 1060}),
+    ];
+    const [firstKey, secondKey] = addresses.map(getLocationKey);
+    const request = buildPlanRequest({
+      orders: [...addresses, ...addresses],
+      pairBiases: [{firstKey, secondKey, biasKm: 0.5}],
+    });
+
+    const [route] = planRoutes(request);
+
+    expect(route.map(order => order.id).join('')).toBe('aabbcc');
   });
 
   it('never adopts a swap that adds more than 1 km', () => {

@@ -1,5 +1,5 @@
 import type {Visit} from '../schedule';
-import {PLAN_BUDGET} from './budget';
+import {getPlanBudget} from './budget';
 import type {PlanRequest} from './request';
 import {solveRequest} from './solveRequest';
 
@@ -18,5 +18,5 @@ export function planRoutes<TOrder extends Visit>(
   if (request.drivers.length === 0) {
     throw new RangeError('drivers.length (0) must be >= 1');
   }
-  return solveRequest(request, PLAN_BUDGET);
+  return solveRequest(request, getPlanBudget);
 }

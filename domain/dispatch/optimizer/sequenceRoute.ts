@@ -1,6 +1,6 @@
 import type {Position} from '../../geo/position';
 import type {Visit} from '../schedule';
-import {SEQUENCE_BUDGET} from './budget';
+import {getSequenceBudget} from './budget';
 import type {PlanRequest} from './request';
 import {solveRequest} from './solveRequest';
 
@@ -18,7 +18,7 @@ export function sequenceRoute<TOrder extends Visit>({
 }: SequenceRequest<TOrder>): TOrder[] {
   const [route] = solveRequest(
     {...request, drivers: [{startPosition}]},
-    SEQUENCE_BUDGET,
+    getSequenceBudget,
   );
   return route;
 }

@@ -21,9 +21,10 @@ function sortByProximity<TOrder extends Visit>(
   ]);
 }
 
+/** The optimiser's steps: even clusters, annealing with time windows and biases, then 2-opt. */
 export function solveRequest<TOrder extends Visit>(
   request: PlanRequest<TOrder>,
-  budget: Budget,
+  getBudget: Budget,
 ): TOrder[][] {
   const {drivers, seed = DEFAULT_SEED} = request;
   const orders = sortByProximity(request.orders);
@@ -32,7 +33,7 @@ export function solveRequest<TOrder extends Visit>(
   }
   const search = createSearch(buildProblem({...request, orders}), seed);
   constructSolution(search);
-  annealSolution(search, getIterationCount(budget, search.problem));
+  annealSolution(search, getIterationCount(getBudget, search.problem));
   removeCrossings(search);
   return search.solution.routes.map(route =>
     Array.from(route.copyOrders(), node => orders[node]),

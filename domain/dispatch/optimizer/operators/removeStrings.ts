@@ -1,7 +1,7 @@
 import type {Search} from '../search/search';
 
 const MAX_STRING_COUNT = 2;
-const MAX_STRING_LENGTH = 10;
+const MAX_STRING_LENGTH = 7;
 const SPLIT_PROBABILITY = 0.5;
 const MAX_KEPT_LENGTH = 15;
 /** Lets an order reach a route that serves none of its neighbours. */

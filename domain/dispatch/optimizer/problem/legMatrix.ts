@@ -62,11 +62,15 @@ export class LegMatrix {
       getLocationKey(orders[node]),
     );
     for (const {firstKey, secondKey, biasKm} of pairBiases) {
-      for (const first of nodesByKey[firstKey] ?? []) {
-        for (const second of nodesByKey[secondKey] ?? []) {
-          this.addCost(first, second, -biasKm);
-          this.addCost(second, first, biasKm);
-        }
+      const firstNodes = nodesByKey[firstKey];
+      const secondNodes = nodesByKey[secondKey];
+      if (firstNodes === undefined || secondNodes === undefined) {
+        continue;
+      }
+      // Only one leg is discounted, or a route would circle through both addresses once per order.
+      this.addCost(firstNodes[0], secondNodes[0], -biasKm);
+      for (const second of secondNodes) {
+        firstNodes.forEach(first => this.addCost(second, first, biasKm));
       }
     }
   }

@@ -1,12 +1,13 @@
 import {adaptBalanceCosts} from './adaptBalanceCosts';
 import {BestSolution} from './bestSolution';
+import type {RoundProgress} from './penaltyWeights';
 import {buildPhases, type Phase, type Ramp} from './phases';
 import {runIteration} from './runIteration';
 import type {Search} from './search';
 
 /** The temperature, the weights and the prices are constant within a round. */
 const ROUND_ITERATIONS_PER_ORDER = 0.05;
-/** The weights need this many rounds to grow to their maximum, so a short phase has shorter rounds. */
+/** A short phase has shorter rounds, so that its prices are updated often enough. */
 const TARGET_ROUND_COUNT = 400;
 
 /** Improves a balanced solution by simulated annealing. The result is balanced. */
@@ -29,7 +30,8 @@ function runPhase(search: Search, phase: Phase, best: BestSolution): void {
   const roundCount = Math.ceil(phase.iterationCount / roundLength);
   search.objective.resetWeights();
   for (let round = 0; round < roundCount; round++) {
-    const temperature = prepareRound(search, phase, round / roundCount);
+    const progress = {start: round / roundCount, length: 1 / roundCount};
+    const temperature = prepareRound(search, phase, progress);
     for (let iteration = 0; iteration < roundLength; iteration++) {
       runIteration(search, temperature);
     }
@@ -37,12 +39,16 @@ function runPhase(search: Search, phase: Phase, best: BestSolution): void {
   }
 }
 
-/** Updates the objective for `progress` in [0, 1) through `phase`, and returns the temperature. */
-function prepareRound(search: Search, phase: Phase, progress: number): number {
+/** Updates the objective for a round of `phase`, and returns the temperature. */
+function prepareRound(
+  search: Search,
+  phase: Phase,
+  progress: RoundProgress,
+): number {
   const {problem, solution, objective} = search;
   const {latenessWeights, crossingWeights} = objective;
   const interpolate = ([start, end]: Ramp): number =>
-    start * (end / start) ** progress * problem.spacingKm;
+    start * (end / start) ** progress.start * problem.spacingKm;
 
   latenessWeights.baseWeight = interpolate(phase.latenessWeight);
   crossingWeights.baseWeight = interpolate(phase.crossingWeight);

@@ -1,12 +1,19 @@
 import {clamp} from 'es-toolkit';
 import type {SearchRoute} from '../solution/searchRoute';
 
-const INCREASE_RATE = 0.02;
-const MAX_DECREASE_RATE = 0.05;
+// Exponential rates per phase.
+const INCREASE_RATE = 9;
+const MAX_DECREASE_RATE = 20;
 /** From this progress through a phase no weight falls, so that all routes become valid at once. */
 const DECREASE_END_PROGRESS = 0.75;
 const PERSISTENT_MULTIPLIER = 4;
 const MAX_MULTIPLIER = 100;
+
+/** The part of a phase that one round covers, as fractions of the phase. */
+export interface RoundProgress {
+  start: number;
+  length: number;
+}
 
 /**
  * The weights of one constraint. They grow for the orders of a route that keeps violating it, so the
@@ -44,12 +51,15 @@ export class PenaltyWeights {
   adapt(
     {nodes, stopCount}: SearchRoute,
     violation: number,
-    progress: number,
+    progress: RoundProgress,
   ): void {
     const {multipliers} = this;
     const decreaseRate =
-      MAX_DECREASE_RATE * Math.max(0, 1 - progress / DECREASE_END_PROGRESS);
-    const factor = violation > 0 ? 1 + INCREASE_RATE : 1 - decreaseRate;
+      MAX_DECREASE_RATE *
+      Math.max(0, 1 - progress.start / DECREASE_END_PROGRESS);
+    const factor = Math.exp(
+      (violation > 0 ? INCREASE_RATE : -decreaseRate) * progress.length,
+    );
     for (let index = 1; index <= stopCount; index++) {
       const order = nodes[index];
       multipliers[order] = clamp(

@@ -1,4 +1,4 @@
-import {clamp, range} from 'es-toolkit';
+import {range} from 'es-toolkit';
 
 /** A value that changes geometrically during a phase, in units of `spacingKm`. */
 export type Ramp = readonly [start: number, end: number];
@@ -23,8 +23,8 @@ export const STRICT_WEIGHTS = {imbalance: 1e12, lateness: 1e5, crossing: 1e3};
 
 /** Low penalties let the search pass through invalid solutions on its way to better valid ones. */
 const EXPLORATION: PhaseSettings = {
-  temperature: [0.9, 0.08],
-  latenessWeight: [0.15, 2],
+  temperature: [0.8, 0.1],
+  latenessWeight: [0.3, 2],
   crossingWeight: [0.3, 4],
   minImbalanceWeight: [0.1, 1],
   priceStep: [0.15, 0.05],
@@ -49,8 +49,7 @@ const ITERATION_SHARES = {exploration: 0.8, refinement: 0.16, descent: 0.04};
 // With few orders, the result depends on the shape that the routes happen to settle into, and the
 // best of several short explorations beats one long one.
 const MAX_EXPLORED_ORDER_COUNT = 900;
-const MAX_EXPLORATION_COUNT = 6;
-const MIN_ITERATIONS_PER_EXPLORATION = 500;
+const MIN_ITERATIONS_PER_EXPLORATION = 300;
 
 export function buildPhases(
   orderCount: number,
@@ -60,11 +59,7 @@ export function buildPhases(
     MAX_EXPLORED_ORDER_COUNT / orderCount,
     iterationCount / MIN_ITERATIONS_PER_EXPLORATION,
   );
-  const explorationCount = clamp(
-    Math.floor(affordableCount),
-    1,
-    MAX_EXPLORATION_COUNT,
-  );
+  const explorationCount = Math.max(1, Math.floor(affordableCount));
   const buildPhase = (settings: PhaseSettings, share: number): Phase => ({
     ...settings,
     iterationCount: Math.ceil(iterationCount * share),

@@ -5,7 +5,7 @@ import type {Search} from './search';
 import {tryLocalMoves} from './tryLocalMoves';
 
 /** Counting work, not nodes, keeps the time of an iteration independent of how the orders lie. */
-const LOCAL_WORK_PER_ITERATION = 140;
+const LOCAL_WORK_PER_ITERATION = 160;
 
 /** Tries one ruin and recreate, then many local moves, which are far cheaper. */
 export function runIteration(search: Search, temperature: number): void {

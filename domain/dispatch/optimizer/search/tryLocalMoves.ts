@@ -8,7 +8,7 @@ import {resolveDrafts} from './resolveDrafts';
 import type {Search} from './search';
 
 // In units of `spacingKm`.
-const RADIUS_MARGIN = 0.5;
+const RADIUS_MARGIN = 1;
 const LAST_NODE_RADIUS = 3.5;
 const MAX_REPAIR_ALLOWANCE = 5;
 
