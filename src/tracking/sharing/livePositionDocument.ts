@@ -21,7 +21,7 @@ export interface LivePositionDocument {
 }
 
 export function createLivePositionDocument(
-  {firebase: {firestore}, callApi}: Services,
+  {firebase: {firestore}, callApi}: Pick<Services, 'firebase' | 'callApi'>,
   {id: driverId, companyId}: Member,
 ): LivePositionDocument {
   const reference = doc(firestore, 'live', driverId);
