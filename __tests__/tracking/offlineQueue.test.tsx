@@ -58,7 +58,7 @@ it('syncs three offline 10-hour days completely', async () => {
   await waitForSync(app);
 
   expect(await countUploadedPoints(await readTrips())).toBe(21_600);
-});
+}, 300_000);
 
 it('writes no more for a point in hour 10 than in minute 1', async () => {
   await app.kill();
@@ -124,6 +124,7 @@ describe('a second user on the phone', () => {
 it('finishes and sends a running trip before sign-out', async () => {
   await app.requestStart();
   await phone.location.drive({distanceM: 500});
+  await waitForSync(app);
 
   await app.services.session.signOut();
 

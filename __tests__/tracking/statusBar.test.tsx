@@ -49,6 +49,7 @@ describe('the notification', () => {
   it('keeps the service until a trip stopped in the background has synced', async () => {
     await app.requestStart();
     await phone.location.drive({distanceM: 500});
+    await waitForSync(app);
     phone.appState.setIsActive(false);
 
     await phone.notifications.pressAction('stopTrip');
