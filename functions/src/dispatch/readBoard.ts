@@ -8,7 +8,7 @@ import type {DocumentsByCollection} from '@domain/model/collections';
 import type {DispatchDay} from '@domain/model/dispatchDay';
 import type {Order} from '@domain/model/order';
 import {getPublishedRouteId} from '@domain/model/route';
-import {compact, uniq} from 'es-toolkit';
+import {chunk, uniq} from 'es-toolkit';
 import {
   getFirestore,
   type DocumentSnapshot,
@@ -16,7 +16,8 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {getCollection, readDocuments} from '../database/database';
-import {findRoute} from '../routes/readPublishedRoute';
+
+const MAX_IN_FILTER_LENGTH = 30;
 
 function filterByDay<TDocument>(
   query: Query<TDocument>,
@@ -37,7 +38,7 @@ export function queryDayOrders(day: DispatchDay): Query<Order> {
 
 /** Omits an id that does not exist in the company. */
 export async function readDocumentsByIds<
-  TName extends 'members' | 'orders' | 'routeStops',
+  TName extends 'members' | 'orders' | 'routes' | 'routeStops',
 >(
   collectionName: TName,
   companyId: string,
@@ -78,10 +79,20 @@ async function findRoutes(
   routeIds: readonly string[],
   transaction?: Transaction,
 ): Promise<RouteWithStops[]> {
-  const routes = await Promise.all(
-    uniq(routeIds).map(id => findRoute(id, transaction)),
+  const routes = await readDocumentsByIds(
+    'routes',
+    companyId,
+    routeIds,
+    transaction,
   );
-  return compact(routes).filter(route => route.companyId === companyId);
+  const stopQueries = chunk(
+    routes.map(route => route.id),
+    MAX_IN_FILTER_LENGTH,
+  ).map(ids => getCollection('routeStops').where('routeId', 'in', ids));
+  const stops = await Promise.all(
+    stopQueries.map(query => readDocuments(query, transaction)),
+  );
+  return attachStops(routes, stops.flat());
 }
 
 export function readPublishedRoutes(
