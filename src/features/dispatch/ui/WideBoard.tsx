@@ -1,3 +1,4 @@
+import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
 import Trash from 'lucide-react-native/icons/trash';
@@ -47,6 +48,7 @@ function Toolbar({board}: BoardProps): React.JSX.Element {
 
 export function WideBoard({board}: BoardProps): React.JSX.Element {
   const {t} = useTranslation();
+  const fullScreen = useDisclosure();
   const hasRoutes = board.stopCount > 0;
   const hasMap = hasRoutes || board.readyCount > 0;
 
@@ -57,7 +59,10 @@ export function WideBoard({board}: BoardProps): React.JSX.Element {
       <View className={hasRoutes ? 'flex-1 flex-col' : 'flex-1 flex-row'}>
         {hasMap && (
           <View className="flex-[5]">
-            <BoardMap board={board} />
+            <BoardMap
+              board={board}
+              fullScreen={hasRoutes ? fullScreen : undefined}
+            />
             {hasRoutes && (
               <Button
                 title={t('dispatch.settings.title')}
@@ -72,7 +77,7 @@ export function WideBoard({board}: BoardProps): React.JSX.Element {
           </View>
         )}
         {hasRoutes ? (
-          <WideColumns board={board} />
+          !fullScreen.isOpen && <WideColumns board={board} />
         ) : (
           <View className={hasMap ? 'w-96 border-l border-outline' : 'flex-1'}>
             <SetupPanel board={board} />

@@ -32,7 +32,7 @@ export const dispatch = {
   },
   noOrders: {
     title: '배차할 주문이 없습니다',
-    message: '주문을 등록하면 기사별로 고르게 나누어 경로를 만들어 드립니다.',
+    message: '주문을 등록하면 기사별로 고르게 나눠 드립니다.',
     action: '주문 등록',
   },
   noDrivers: {
