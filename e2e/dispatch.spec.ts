@@ -1,5 +1,6 @@
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {saveReadyOrders} from '@dev/fixtures/saveReadyOrders';
+import {deleteStoredDocuments} from '@tests/support/deleteStoredDocuments';
 import {createTestCompany} from '@tests/support/testCompany';
 import {range} from 'es-toolkit';
 import {getCenter, startMouseDrag, startTouchDrag} from './support/drag';
@@ -158,6 +159,9 @@ test('a stop is dragged to a distant driver on a board of 40 drivers and 1,000 s
   await expect(page.getByText(/^24 stops/)).toHaveCount(1);
   await expect(page.getByText(/^26 stops/)).toHaveCount(1);
   expect(await page.getByTestId('stop-row').count()).toBeLessThan(250);
+
+  await page.close();
+  await deleteStoredDocuments(['orders', 'routeStops'], company.id);
 });
 
 test('an invalid date in the URL shows today', async ({openApp}) => {

@@ -1,6 +1,8 @@
+import {PUBLIC_BUILDINGS} from '@dev/fixtures/publicBuildings';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {saveReadyOrders, TEST_DEPOT} from '@dev/fixtures/saveReadyOrders';
 import {updateStoredDocument} from '@tests/support/database';
+import {deleteStoredDocuments} from '@tests/support/deleteStoredDocuments';
 import {createTestCompany} from '@tests/support/testCompany';
 import {getCenter, startMouseDrag} from '../support/drag';
 import {expect, test} from '../support/fixtures';
@@ -118,7 +120,12 @@ test('dispatch after Publish', async ({openApp}) => {
       {windowEnd: '00:00'},
     ],
   });
-  await savePublishedRoute(drivers[1], {stopCount: 6});
+  await savePublishedRoute(drivers[1], {
+    orders: PUBLIC_BUILDINGS.slice(13, 17).map(({name, position}) => ({
+      ...position,
+      label: name,
+    })),
+  });
   const page = await openApp({user: admin});
   await expect(getButton(page, '실시간 위치 보기')).toBeVisible();
   await captureState(page, 'dispatch-published');
@@ -151,4 +158,7 @@ test('dispatch of 40 drivers and 1,000 stops', async ({openApp}) => {
   await captureState(page, 'dispatch-large');
   await page.setViewportSize(WIDE_VIEWPORT);
   await captureState(page, 'dispatch-large-1440');
+
+  await page.close();
+  await deleteStoredDocuments(['orders', 'routeStops'], company.id);
 });

@@ -1,10 +1,12 @@
 import {buildMember} from '@dev/fixtures/builders';
 import {toKstTime} from '@domain/time/kst';
+import {registerCleanup} from '@tests/support/cleanup';
 import {
   readStoredDocument,
   saveDocuments,
   updateStoredDocument,
 } from '@tests/support/database';
+import {deleteStoredDocuments} from '@tests/support/deleteStoredDocuments';
 import {createTestBoard} from '@tests/support/testBoard';
 import {range} from 'es-toolkit';
 
@@ -114,6 +116,7 @@ it('refuses a date whose only order is deleted', async () => {
 it('refuses 2,001 orders and names the limit', async () => {
   const board = await createTestBoard();
   await board.addOrders(2001);
+  registerCleanup(() => deleteStoredDocuments(['orders'], board.company.id));
 
   await expect(board.call('runAutoDispatch')).rejects.toMatchObject({
     errorCode: 'dispatchOrderLimit',
