@@ -20,6 +20,8 @@ test('vehicles', async ({openApp}) => {
   await page.getByRole('button', {name: '차량 삭제'}).click();
   await page.getByRole('button', {name: '삭제', exact: true}).click();
   await expect(page.getByRole('alert')).toBeVisible();
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await captureState(page, 'vehicle-delete-blocked');
   await page.goto('/vehicles/new');
 
