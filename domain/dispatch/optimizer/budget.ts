@@ -4,7 +4,7 @@ import type {Problem} from './problem/problem';
 export type Budget = (orderCount: number) => number;
 
 const MIN_ITERATIONS_PER_ORDER = 100;
-const PLAN_ITERATIONS_PER_ORDER_PAIR = 3;
+const PLAN_ITERATIONS_PER_ORDER_PAIR = 2.5;
 const PLAN_ITERATIONS_AT_100_ORDERS = 34_000;
 const MAX_PLAN_ITERATION_COUNT = 85_000;
 const MAX_SEQUENCE_ITERATION_COUNT = 4000;

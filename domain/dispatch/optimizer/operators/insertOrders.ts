@@ -58,6 +58,10 @@ function scanRoute(
 ): void {
   const {nodes, legCosts, stopCount, timetable} = route;
   const stopCost = objective.getAddedStopCost(route);
+  // Counting crossings is too slow to do for every order, and lateness outranks them.
+  const avoidsCrossings =
+    objective.crossingWeights.hasPersistentViolation(order) &&
+    route.latenessMinutes === 0;
   let maxCost = best.cost - stopCost;
   for (let index = 0; index <= stopCount; index++) {
     let cost =
@@ -70,11 +74,7 @@ function scanRoute(
         objective.latenessWeights.getWeight(order) *
         timetable.estimateAddedLateness(order, index);
     }
-    // Counting crossings is too slow to do for every order.
-    if (
-      cost < maxCost &&
-      objective.crossingWeights.hasPersistentViolation(order)
-    ) {
+    if (cost < maxCost && avoidsCrossings) {
       cost +=
         objective.crossingWeights.getWeight(order) *
         solution.crossingCounter.countInsertionCrossings(route, index, order);
