@@ -1,3 +1,4 @@
+import {shortenAddress} from '@/entities/order/model/shortenAddress';
 import {StopBadge} from '@/entities/route/ui/StopBadge';
 import {useMembership} from '@/shared/auth/useSession';
 import {getRouteColor} from '@/shared/theme/routeColors';
@@ -43,7 +44,9 @@ export function NextStopCard({
               <Text numberOfLines={2} className="text-xl font-bold">
                 {stop.label}
               </Text>
-              <Text className="text-foregroundMuted">{stop.address}</Text>
+              <Text className="text-foregroundMuted">
+                {shortenAddress(stop.address)}
+              </Text>
             </View>
           </Pressable>
           {phoneNumber !== null && (

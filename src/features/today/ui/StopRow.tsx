@@ -1,3 +1,4 @@
+import {shortenAddress} from '@/entities/order/model/shortenAddress';
 import {formatStopTime} from '@/entities/route/model/formatStopTime';
 import {StopBadge} from '@/entities/route/ui/StopBadge';
 import {Card} from '@/shared/ui/Card';
@@ -26,7 +27,7 @@ export function StopRow({stop, onPress}: StopRowProps): React.JSX.Element {
           {stop.label}
         </Text>
         <Text numberOfLines={1} className="text-sm text-foregroundMuted">
-          {stop.failReason ?? stop.address}
+          {stop.failReason ?? shortenAddress(stop.address)}
         </Text>
         {stop.requiresPickup && isPending(stop) && (
           <Text className="text-sm font-medium text-warning">

@@ -1,4 +1,5 @@
 import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
+import {shortenAddress} from '@/entities/order/model/shortenAddress';
 import {OrderStatusTag} from '@/entities/order/ui/OrderStatusTag';
 import {Card} from '@/shared/ui/Card';
 import {Tag} from '@/shared/ui/Tag';
@@ -9,7 +10,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ListedOrder} from '../../model/filterOrders';
-import {shortenAddress} from '../../model/formatOrder';
 import {OverdueTag} from './OverdueTag';
 
 interface OrderCardProps {

@@ -1,4 +1,5 @@
 import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
+import {shortenAddress} from '@/entities/order/model/shortenAddress';
 import {OrderStatusTag} from '@/entities/order/ui/OrderStatusTag';
 import type {TableColumn} from '@/shared/ui/Table';
 import {Text} from '@/shared/ui/Text';
@@ -6,7 +7,6 @@ import {toKstTime, type KstDate} from '@domain/time/kst';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ListedOrder} from '../../model/filterOrders';
-import {shortenAddress} from '../../model/formatOrder';
 import {OverdueTag} from './OverdueTag';
 
 export function useOrderColumns(
