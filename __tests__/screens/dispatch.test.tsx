@@ -54,6 +54,20 @@ describe('before dispatch', () => {
     ).toBeOnTheScreen();
   });
 
+  it('links to the excluded orders', async () => {
+    const board = await createTestBoard();
+    await board.addOrder('새봄약국', {
+      status: 'needs_location',
+      lat: null,
+      lng: null,
+    });
+    const app = await openBoard(board);
+
+    await app.press('Fix');
+
+    expect(await app.findByText('새봄약국')).toBeOnTheScreen();
+  });
+
   it('marks a stop whose ETA is after its time window', async () => {
     const board = await createTestBoard({driverCount: 1});
     await board.addOrder('A', {northM: 4999, windowEnd: '09:00'});
@@ -157,4 +171,16 @@ it("moves a driver's remaining stops after Publish and leaves the delivered one"
     ['E1', 'E2', 'E3', 'W2'],
     ['W1'],
   ]);
+});
+
+it('restores the published routes by discarding a draft that unassigns every stop', async () => {
+  const board = await createDraftBoard();
+  await board.call('publishDraft');
+  await board.moveOrders(Object.values(board.orders), null);
+  const app = await openBoard(board);
+
+  await app.press('Discard draft');
+  await app.press('Discard');
+
+  await expectRows(app, ['1 E1', '2 E2', '3 E3']);
 });

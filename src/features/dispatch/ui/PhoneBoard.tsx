@@ -83,7 +83,7 @@ export function PhoneBoard({board}: BoardProps): React.JSX.Element {
             board={board}
             fullScreen={hasRoutes ? fullScreen : undefined}
           />
-          {hasRoutes && <FloatingControls board={board} />}
+          {(hasRoutes || board.hasDraft) && <FloatingControls board={board} />}
           {board.runningAction === 'runAutoDispatch' && <RunningIndicator />}
         </View>
       )}
