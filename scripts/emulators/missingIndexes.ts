@@ -14,7 +14,7 @@ export interface CompositeIndex {
 
 /** Ids, keys, flags and enums. No query sorts by one of these or compares it with a range. */
 const EQUALITY_FIELD =
-  /(Ids?|Hash|Key|[cC]ell)$|^(active|deleted|email|isDraft|plate|role|status)$/;
+  /^((company|defaultVehicle|driver|issuer|route|trip|vehicle)Id|active|cell|deleted|email|isDraft|originCell|plate|role|status)$/;
 
 /** Firestore serves a query with only equality filters by merging single-field indexes. */
 function needsCompositeIndex({fields}: CompositeIndex): boolean {

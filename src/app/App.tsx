@@ -7,9 +7,9 @@ import {ThemeProvider} from '@/shared/theme/ThemeProvider';
 import {ToastHost} from '@/shared/toast/ToastHost';
 import {TrackingContext} from '@/tracking/TrackingContext';
 import {I18nextProvider} from 'react-i18next';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {AppRuntime} from './createAppRuntime';
+import {ErrorBoundary} from './ErrorBoundary';
 import {NavigationProvider} from './navigation/NavigationProvider';
 import {RootNavigator} from './navigation/RootNavigator';
 
@@ -24,16 +24,16 @@ export function App({runtime, components}: AppProps): React.JSX.Element {
       <TrackingContext value={runtime.tracking}>
         <PlatformComponentsContext value={components}>
           <I18nextProvider i18n={runtime.services.i18n}>
-            <GestureHandlerRootView>
-              <SafeAreaProvider>
-                <ThemeProvider>
+            <SafeAreaProvider>
+              <ThemeProvider>
+                <ErrorBoundary>
                   <NavigationProvider>
                     <RootNavigator />
                   </NavigationProvider>
-                  <ToastHost />
-                </ThemeProvider>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
+                </ErrorBoundary>
+                <ToastHost />
+              </ThemeProvider>
+            </SafeAreaProvider>
           </I18nextProvider>
         </PlatformComponentsContext>
       </TrackingContext>

@@ -9,6 +9,7 @@ import {createDrawerNavigator} from '@react-navigation/drawer';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {DrawerContent} from './DrawerContent';
 import {getHomeSectionId, selectSections} from './sections';
 import {SectionStack} from './SectionStack';
@@ -47,34 +48,36 @@ export function MemberNavigator({
   return (
     <MembershipContext value={membership}>
       <SectionsContext value={sections}>
-        {/* Sheets render here, so that they can use the two contexts above. */}
-        <OverlayProvider>
-          <Drawer.Navigator
-            initialRouteName={
-              sections.find(section => section.id === homeSectionId)?.id
-            }
-            backBehavior="fullHistory"
-            drawerContent={props => <DrawerContent {...props} />}
-            screenOptions={{
-              headerShown: false,
-              drawerType: isWideScreen ? 'permanent' : 'front',
-              drawerStyle: {
-                width: isWideScreen ? SIDEBAR_WIDTH : drawerWidth,
-                borderTopRightRadius: 0,
-                borderBottomRightRadius: 0,
-              },
-              overlayAccessibilityLabel: t('navigation.closeMenu'),
-              // The edge swipe belongs to the system's back gesture and to the maps.
-              swipeEdgeWidth: 0,
-            }}>
-            {sections.map(section => (
-              <Drawer.Screen key={section.id} name={section.id}>
-                {() => <SectionStack section={section} />}
-              </Drawer.Screen>
-            ))}
-          </Drawer.Navigator>
-          {isPhone && <TripSheets />}
-        </OverlayProvider>
+        <GestureHandlerRootView>
+          {/* Sheets render here, so that they can use the two contexts above. */}
+          <OverlayProvider>
+            <Drawer.Navigator
+              initialRouteName={
+                sections.find(section => section.id === homeSectionId)?.id
+              }
+              backBehavior="fullHistory"
+              drawerContent={props => <DrawerContent {...props} />}
+              screenOptions={{
+                headerShown: false,
+                drawerType: isWideScreen ? 'permanent' : 'front',
+                drawerStyle: {
+                  width: isWideScreen ? SIDEBAR_WIDTH : drawerWidth,
+                  borderTopRightRadius: 0,
+                  borderBottomRightRadius: 0,
+                },
+                overlayAccessibilityLabel: t('navigation.closeMenu'),
+                // The edge swipe belongs to the system's back gesture and to the maps.
+                swipeEdgeWidth: 0,
+              }}>
+              {sections.map(section => (
+                <Drawer.Screen key={section.id} name={section.id}>
+                  {() => <SectionStack section={section} />}
+                </Drawer.Screen>
+              ))}
+            </Drawer.Navigator>
+            {isPhone && <TripSheets />}
+          </OverlayProvider>
+        </GestureHandlerRootView>
       </SectionsContext>
     </MembershipContext>
   );

@@ -6,8 +6,13 @@ import {LocationConsentScreen} from '@/features/settings/ui/privacy/LocationCons
 import type {SignedInSession} from '@/shared/auth/session';
 import {useServices} from '@/shared/services/ServicesContext';
 import type {Member} from '@domain/model/member';
-import {useState} from 'react';
-import {MemberNavigator} from './MemberNavigator';
+import {lazy, Suspense, useState} from 'react';
+import {LaunchScreen} from './LaunchScreen';
+
+// The web's sign-in loads without the drawer and its screens.
+const MemberNavigator = lazy(async () => ({
+  default: (await import('./MemberNavigator')).MemberNavigator,
+}));
 
 /** A driver needs a phone, and first answers the question about location. */
 export function canOpenDrawer(
@@ -42,7 +47,11 @@ export function MembershipGate({
     );
   }
   if (canOpenDrawer(session.member, isPhone)) {
-    return <MemberNavigator membership={session} isNewCompany={isNewCompany} />;
+    return (
+      <Suspense fallback={<LaunchScreen />}>
+        <MemberNavigator membership={session} isNewCompany={isNewCompany} />
+      </Suspense>
+    );
   }
   const DriverScreen = isPhone ? LocationConsentScreen : PhoneRequiredScreen;
   return <DriverScreen email={email} companyName={session.company.name} />;

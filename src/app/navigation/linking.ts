@@ -2,28 +2,19 @@ import {
   APP_URL_PREFIX,
   type RootParams,
 } from '@/shared/navigation/rootNavigation';
-import type {Section} from '@/shared/navigation/section';
 import type {LinkingOptions} from '@react-navigation/native';
-import {SECTIONS} from './sections';
+import {mapValues} from 'es-toolkit';
+import {SCREEN_PATHS, type ScreenPaths} from './screenPaths';
 
-function createSectionConfig({screens}: Section): object {
-  return {
-    initialRouteName: screens[0].name,
-    screens: Object.fromEntries(
-      screens.map(screen => [screen.name, screen.path]),
-    ),
-  };
+function createSectionConfig(paths: ScreenPaths): object {
+  return {initialRouteName: Object.keys(paths)[0], screens: paths};
 }
 
 /** Gives each screen a URL, in the browser and under the app's own scheme. */
 export function createLinkingOptions(
   webUrl: string,
 ): LinkingOptions<RootParams> {
-  const memberConfig = {
-    screens: Object.fromEntries(
-      SECTIONS.map(section => [section.id, createSectionConfig(section)]),
-    ),
-  };
+  const memberConfig = {screens: mapValues(SCREEN_PATHS, createSectionConfig)};
   return {
     prefixes: [APP_URL_PREFIX, webUrl],
     config: {

@@ -29,7 +29,7 @@ export const SECTIONS: readonly Section[] = [
     ...settingsSection,
     screens: [...settingsSection.screens, ...companyScreens],
   },
-].filter(section => section.screens.length > 0);
+];
 
 export function selectSections(role: Role, isPhone: boolean): Section[] {
   return SECTIONS.filter(

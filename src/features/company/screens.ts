@@ -14,20 +14,9 @@ declare module '@/shared/navigation/screenParams' {
 export const companyScreens: readonly ScreenDefinition[] = [
   {
     name: 'CompanyDetails',
-    path: 'settings/company',
     component: CompanyDetailsScreen,
     minimumRole: 'admin',
   },
-  {
-    name: 'FuelRates',
-    path: 'settings/fuel-rate',
-    component: FuelRatesScreen,
-    minimumRole: 'admin',
-  },
-  {
-    name: 'Depot',
-    path: 'settings/depot',
-    component: DepotScreen,
-    minimumRole: 'admin',
-  },
+  {name: 'FuelRates', component: FuelRatesScreen, minimumRole: 'admin'},
+  {name: 'Depot', component: DepotScreen, minimumRole: 'admin'},
 ];

@@ -7,5 +7,5 @@ export const dispatchSection: Section = {
   group: 'deliveries',
   icon: Route,
   minimumRole: 'manager',
-  screens: [{name: 'Dispatch', path: 'dispatch', component: DispatchScreen}],
+  screens: [{name: 'Dispatch', component: DispatchScreen}],
 };

@@ -8,12 +8,6 @@ export const fuelSettlementSection: Section = {
   group: 'trips',
   icon: Fuel,
   minimumRole: 'driver',
-  screens: [
-    {
-      name: 'FuelSettlement',
-      path: 'fuel-settlement',
-      component: FuelSettlementScreen,
-    },
-  ],
+  screens: [{name: 'FuelSettlement', component: FuelSettlementScreen}],
   DrawerCard: SettlementDrawerCard,
 };

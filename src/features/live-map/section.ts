@@ -7,5 +7,5 @@ export const liveMapSection: Section = {
   group: 'deliveries',
   icon: Radar,
   minimumRole: 'manager',
-  screens: [{name: 'LiveMap', path: 'live', component: LiveMapScreen}],
+  screens: [{name: 'LiveMap', component: LiveMapScreen}],
 };

@@ -19,22 +19,11 @@ export const membersSection: Section = {
   icon: Users,
   minimumRole: 'manager',
   screens: [
-    {name: 'Members', path: 'drivers', component: MembersScreen},
-    {
-      name: 'MemberInvite',
-      path: 'drivers/new',
-      component: MemberInviteScreen,
-      minimumRole: 'admin',
-    },
-    {
-      name: 'MemberEdit',
-      path: 'drivers/:memberId',
-      component: MemberEditScreen,
-      minimumRole: 'admin',
-    },
+    {name: 'Members', component: MembersScreen},
+    {name: 'MemberInvite', component: MemberInviteScreen, minimumRole: 'admin'},
+    {name: 'MemberEdit', component: MemberEditScreen, minimumRole: 'admin'},
     {
       name: 'StartPosition',
-      path: 'drivers/:memberId/start-position',
       component: StartPositionScreen,
       minimumRole: 'admin',
     },

@@ -29,24 +29,12 @@ export const ordersSection: Section = {
   minimumRole: 'manager',
   DrawerBadge: UnlocatedOrdersBadge,
   screens: [
-    {name: 'Orders', path: 'orders', component: OrdersScreen},
-    {name: 'OrderCreate', path: 'orders/new', component: OrderCreateScreen},
-    {name: 'OrderImport', path: 'orders/import', component: OrderImportScreen},
-    {
-      name: 'OrderLocations',
-      path: 'orders/locations',
-      component: OrderLocationsScreen,
-    },
-    {
-      name: 'OrderDetail',
-      path: 'orders/:orderId',
-      component: OrderDetailScreen,
-    },
-    {
-      name: 'OrderEdit',
-      path: 'orders/:orderId/edit',
-      component: OrderEditScreen,
-    },
-    {name: 'OrderPin', path: 'orders/:orderId/pin', component: OrderPinScreen},
+    {name: 'Orders', component: OrdersScreen},
+    {name: 'OrderCreate', component: OrderCreateScreen},
+    {name: 'OrderImport', component: OrderImportScreen},
+    {name: 'OrderLocations', component: OrderLocationsScreen},
+    {name: 'OrderDetail', component: OrderDetailScreen},
+    {name: 'OrderEdit', component: OrderEditScreen},
+    {name: 'OrderPin', component: OrderPinScreen},
   ],
 };

@@ -20,18 +20,10 @@ export const settingsSection: Section = {
   icon: Settings,
   minimumRole: 'driver',
   screens: [
-    {name: 'Settings', path: 'settings', component: SettingsScreen},
-    {name: 'Profile', path: 'settings/profile', component: ProfileScreen},
-    {
-      name: 'LocationPrivacy',
-      path: 'settings/location',
-      component: LocationPrivacyScreen,
-    },
-    {
-      name: 'LocationAccessLog',
-      path: 'settings/location/views',
-      component: LocationAccessLogScreen,
-    },
-    {name: 'Licenses', path: 'settings/licenses', component: LicensesScreen},
+    {name: 'Settings', component: SettingsScreen},
+    {name: 'Profile', component: ProfileScreen},
+    {name: 'LocationPrivacy', component: LocationPrivacyScreen},
+    {name: 'LocationAccessLog', component: LocationAccessLogScreen},
+    {name: 'Licenses', component: LicensesScreen},
   ],
 };

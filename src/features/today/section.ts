@@ -9,7 +9,7 @@ export const todaySection: Section = {
   icon: MapPinned,
   minimumRole: 'driver',
   requiresPhone: true,
-  screens: [{name: 'Today', path: 'today', component: TodayScreen}],
+  screens: [{name: 'Today', component: TodayScreen}],
   DrawerBadge: StopsLeftBadge,
   DrawerFooter: FinishDayDrawerItem,
 };

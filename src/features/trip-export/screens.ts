@@ -2,5 +2,5 @@ import type {ScreenDefinition} from '@/shared/navigation/section';
 import {TripExportScreen} from './ui/TripExportScreen';
 
 export const tripExportScreens: readonly ScreenDefinition[] = [
-  {name: 'TripExport', path: 'trips/export', component: TripExportScreen},
+  {name: 'TripExport', component: TripExportScreen},
 ];

@@ -17,13 +17,9 @@ export const tripLogSection: Section = {
   icon: NotebookText,
   minimumRole: 'driver',
   screens: [
-    {name: 'TripLog', path: 'trips', component: TripLogScreen},
-    {name: 'TripCreate', path: 'trips/new', component: TripCreateScreen},
-    {name: 'TripEdit', path: 'trips/:tripId', component: TripEditScreen},
-    {
-      name: 'TripTrack',
-      path: 'trips/:tripId/track',
-      component: TripTrackScreen,
-    },
+    {name: 'TripLog', component: TripLogScreen},
+    {name: 'TripCreate', component: TripCreateScreen},
+    {name: 'TripEdit', component: TripEditScreen},
+    {name: 'TripTrack', component: TripTrackScreen},
   ],
 };

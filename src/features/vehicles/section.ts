@@ -16,18 +16,8 @@ export const vehiclesSection: Section = {
   icon: Car,
   minimumRole: 'manager',
   screens: [
-    {name: 'Vehicles', path: 'vehicles', component: VehiclesScreen},
-    {
-      name: 'VehicleCreate',
-      path: 'vehicles/new',
-      component: VehicleFormScreen,
-      minimumRole: 'admin',
-    },
-    {
-      name: 'VehicleEdit',
-      path: 'vehicles/:vehicleId',
-      component: VehicleEditScreen,
-      minimumRole: 'admin',
-    },
+    {name: 'Vehicles', component: VehiclesScreen},
+    {name: 'VehicleCreate', component: VehicleFormScreen, minimumRole: 'admin'},
+    {name: 'VehicleEdit', component: VehicleEditScreen, minimumRole: 'admin'},
   ],
 };

@@ -7,8 +7,6 @@ import type {ScreenName} from './screenParams';
 
 export interface ScreenDefinition {
   name: ScreenName;
-  /** The URL pattern, such as `vehicles/:vehicleId`. */
-  path: string;
   component: ComponentType;
   /** Restricts the screen further than its section. */
   minimumRole?: Role;

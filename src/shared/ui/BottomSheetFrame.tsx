@@ -1,15 +1,23 @@
 import {useTheme} from '@/shared/theme/ThemeProvider';
 import BottomSheet, {
   BottomSheetScrollView,
+  BottomSheetTextInput,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type {PropsWithChildren} from 'react';
+import {cssInterop} from 'nativewind';
+import type {ComponentType, PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from './Backdrop';
+import {NativeInputContext, type NativeInputProps} from './Input';
 
 const PADDING = 20;
 const RADIUS = 28;
+
+const SheetTextInput = cssInterop(BottomSheetTextInput, {
+  className: 'style',
+}) as ComponentType<NativeInputProps>;
 
 // The library's own background and handle announce themselves in English.
 function SheetBackground({
@@ -44,7 +52,7 @@ export function BottomSheetFrame({
 }: PropsWithChildren<{onClose(): void}>): React.JSX.Element {
   const insets = useSafeAreaInsets();
   return (
-    <>
+    <GestureHandlerRootView>
       <Backdrop onPress={onClose} />
       <BottomSheet
         accessible={false}
@@ -62,9 +70,11 @@ export function BottomSheetFrame({
             paddingHorizontal: PADDING,
             paddingBottom: insets.bottom + PADDING,
           }}>
-          {children}
+          <NativeInputContext value={SheetTextInput}>
+            {children}
+          </NativeInputContext>
         </BottomSheetScrollView>
       </BottomSheet>
-    </>
+    </GestureHandlerRootView>
   );
 }

@@ -84,7 +84,7 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={cn(
-        'flex-row items-center justify-center gap-2 py-2 hover:opacity-90 active:opacity-70',
+        'flex-row items-center justify-center gap-2 py-2 web:hover:brightness-95 active:opacity-70',
         variantClassName,
         sizeClassName,
         className,

@@ -1,12 +1,9 @@
 import {useTheme} from '@/shared/theme/ThemeProvider';
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
-import {
-  BottomSheetTextInput,
-  useBottomSheetInternal,
-} from '@gorhom/bottom-sheet';
 import type {LucideIcon} from 'lucide-react-native';
-import {cssInterop} from 'nativewind';
 import {
+  createContext,
+  useContext,
   useState,
   type ComponentProps,
   type ComponentType,
@@ -16,7 +13,7 @@ import {TextInput, View} from 'react-native';
 import {Icon} from './Icon';
 import {MAX_FONT_SCALE, Text} from './Text';
 
-type NativeInputProps = ComponentProps<typeof TextInput>;
+export type NativeInputProps = ComponentProps<typeof TextInput>;
 
 export interface InputProps extends NativeInputProps {
   /** The accessible name. */
@@ -29,10 +26,9 @@ export interface InputProps extends NativeInputProps {
   inputClassName?: string;
 }
 
-// A bottom sheet moves above the keyboard only for its own input component.
-const SheetTextInput = cssInterop(BottomSheetTextInput, {
-  className: 'style',
-}) as ComponentType<NativeInputProps>;
+/** A bottom sheet provides its own input component, because it moves above the keyboard only for that one. */
+export const NativeInputContext =
+  createContext<ComponentType<NativeInputProps>>(TextInput);
 
 export function Input({
   label,
@@ -48,7 +44,7 @@ export function Input({
 }: InputProps): React.JSX.Element {
   const {colors, colorScheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const NativeInput = useBottomSheetInternal(true) ? SheetTextInput : TextInput;
+  const NativeInput = useContext(NativeInputContext);
 
   return (
     <View

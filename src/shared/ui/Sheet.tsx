@@ -5,14 +5,18 @@ import {OverlayContainer} from '@gluestack-ui/core/overlay/aria';
 import {FocusScope} from '@gluestack-ui/utils/aria';
 import type {LucideIcon} from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, type PropsWithChildren} from 'react';
+import {lazy, Suspense, useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {BottomSheetFrame} from './BottomSheetFrame';
 import {DialogFrame} from './DialogFrame';
 import {IconBox} from './IconBox';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+
+// The web's sign-in loads without the animation and gesture libraries.
+const BottomSheetFrame = lazy(async () => ({
+  default: (await import('./BottomSheetFrame')).BottomSheetFrame,
+}));
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -52,29 +56,31 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           onKeyUp={event => event.nativeEvent.key === 'Escape' && onClose()}
           className="flex-1 overflow-hidden web:outline-none">
-          <Frame onClose={onClose}>
-            <View className="gap-4">
-              <View className="flex-row items-center gap-3">
-                {icon && <IconBox icon={icon} tone={tone} />}
-                <Text
-                  role="heading"
-                  aria-level={2}
-                  className="flex-1 text-xl font-bold">
-                  {title}
-                </Text>
-                <IconButton
-                  icon={X}
-                  label={t('common.close')}
-                  onPress={onClose}
-                  className="-mr-2"
-                />
+          <Suspense>
+            <Frame onClose={onClose}>
+              <View className="gap-4">
+                <View className="flex-row items-center gap-3">
+                  {icon && <IconBox icon={icon} tone={tone} />}
+                  <Text
+                    role="heading"
+                    aria-level={2}
+                    className="flex-1 text-xl font-bold">
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon={X}
+                    label={t('common.close')}
+                    onPress={onClose}
+                    className="-mr-2"
+                  />
+                </View>
+                {message !== undefined && (
+                  <Text className="text-foregroundMuted">{message}</Text>
+                )}
+                {children}
               </View>
-              {message !== undefined && (
-                <Text className="text-foregroundMuted">{message}</Text>
-              )}
-              {children}
-            </View>
-          </Frame>
+            </Frame>
+          </Suspense>
         </View>
       </FocusScope>
     </OverlayContainer>

@@ -18,6 +18,11 @@ export const common = {
   hidePassword: 'Hide password',
   offline: 'Offline – showing last data',
   loadFailed: 'Could not load this',
+  crash: {
+    title: 'Gilog ran into a problem',
+    message:
+      'Your records are safe. If it happens again, restart the app or reload the page.',
+  },
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   previousDay: 'Previous day',

@@ -18,6 +18,11 @@ export const common = {
   hidePassword: '비밀번호 숨기기',
   offline: '오프라인 – 마지막 데이터 표시 중',
   loadFailed: '불러오지 못했습니다',
+  crash: {
+    title: '화면을 표시하지 못했습니다',
+    message:
+      '기록은 안전합니다. 계속되면 앱을 다시 열거나 페이지를 새로고침해 주세요.',
+  },
   previousMonth: '이전 달',
   nextMonth: '다음 달',
   previousDay: '이전 날',
