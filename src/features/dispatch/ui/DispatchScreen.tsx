@@ -1,4 +1,5 @@
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useDateParam} from '@/shared/navigation/useDateParam';
 import {IconButton} from '@/shared/ui/IconButton';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
@@ -7,14 +8,15 @@ import {addDays} from '@domain/time/kst';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {useDispatchScreen} from '../model/useDispatchScreen';
+import {useBoardData} from '../model/useBoardData';
 import {Board} from './Board';
 import {BoardSkeleton} from './BoardSkeleton';
 
 export function DispatchScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {serviceDate, boardQuery, selectDate} = useDispatchScreen();
+  const [serviceDate, selectDate] = useDateParam('Dispatch');
+  const boardQuery = useBoardData(serviceDate);
 
   return (
     <Screen

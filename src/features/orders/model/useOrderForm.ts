@@ -12,7 +12,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDateParam} from './useDateParam';
+import {useDateParam} from '@/shared/navigation/useDateParam';
 
 const EMPTY_DETAILS = {
   label: '',

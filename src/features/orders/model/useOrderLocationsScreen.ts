@@ -4,7 +4,7 @@ import {useDerivedQuery} from '@/shared/query/useLiveQuery';
 import type {Order} from '@domain/model/order';
 import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
-import {useUnlocatedOrders} from './orderQueries';
+import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 
 interface OrderLocationsScreenModel {
   ordersQuery: QueryResult<Order[]>;

@@ -13,8 +13,8 @@ import type {KstDate} from '@domain/time/kst';
 import {countBy, uniqBy} from 'es-toolkit';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {buildOrderList, searchOrders, type ListedOrder} from './filterOrders';
-import {useOverdueOrders} from './orderQueries';
-import {useDateParam} from './useDateParam';
+import {useOverdueOrders} from '@/entities/order/model/orderQueries';
+import {useDateParam} from '@/shared/navigation/useDateParam';
 
 export interface OrdersScreenModel {
   serviceDate: KstDate;

@@ -7,7 +7,7 @@ import type {Order} from '@domain/model/order';
 import PackageX from 'lucide-react-native/icons/package-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOrder} from '../model/orderQueries';
+import {useOrder} from '@/entities/order/model/orderQueries';
 
 interface OrderLoaderProps {
   orderId: string;

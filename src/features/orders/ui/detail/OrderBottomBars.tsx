@@ -9,7 +9,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {toDateParams} from '../../model/useDateParam';
+import {toDateParams} from '@/shared/navigation/useDateParam';
 import {RescheduleSheet} from '../RescheduleSheet';
 
 export function CreatedOrderBar({order}: {order: Order}): React.JSX.Element {

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import type {ImportDraft} from '../../model/useImportPreview';
 import {useImportSubmission} from '../../model/useImportSubmission';
 import type {OrderImportScreenModel} from '../../model/useOrderImportScreen';
-import {CountProgress} from '../CountProgress';
+import {CountProgress} from '@/entities/order/ui/CountProgress';
 import {ColumnMappingStep} from './ColumnMappingStep';
 import {ImportSummary} from './ImportSummary';
 import {PreviewRowList} from './PreviewRowList';

@@ -8,7 +8,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useUnlocatedOrders} from '../../model/orderQueries';
+import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 import {useOrderCommands} from '../../model/useOrderCommands';
 import {GeocodingProgress} from '../location/GeocodingProgress';
 import {RescheduleSheet} from '../RescheduleSheet';

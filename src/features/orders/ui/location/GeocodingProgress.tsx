@@ -4,7 +4,7 @@ import {Notice} from '@/shared/ui/Notice';
 import type {Order} from '@domain/model/order';
 import {useTranslation} from 'react-i18next';
 import {useGeocoding} from '../../model/useGeocoding';
-import {CountProgress} from '../CountProgress';
+import {CountProgress} from '@/entities/order/ui/CountProgress';
 
 export function GeocodingProgress({
   pendingOrders,

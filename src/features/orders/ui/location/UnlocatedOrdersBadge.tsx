@@ -3,7 +3,7 @@ import {Tag} from '@/shared/ui/Tag';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useUnlocatedOrders} from '../../model/orderQueries';
+import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 
 export function UnlocatedOrdersBadge(): React.JSX.Element | null {
   const {t} = useTranslation();

@@ -9,7 +9,7 @@ export function toDateParams(date: KstDate, today: KstDate): {date?: KstDate} {
 
 /** Returns the screen's `date` parameter and its setter. Without a valid one, the screen follows today. */
 export function useDateParam(
-  screenName: 'Orders' | 'OrderCreate' | 'OrderImport',
+  screenName: 'Dispatch' | 'Orders' | 'OrderCreate' | 'OrderImport',
 ): [KstDate, (date: KstDate) => void] {
   const today = useToday();
   const [params, setParams] = useScreenParams(screenName);
