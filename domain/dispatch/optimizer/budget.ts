@@ -4,9 +4,9 @@ import type {Problem} from './problem/problem';
 export type Budget = (orderCount: number) => number;
 
 const MIN_ITERATIONS_PER_ORDER = 100;
-const PLAN_ITERATIONS_PER_ORDER_PAIR = 2.5;
-const PLAN_ITERATIONS_AT_100_ORDERS = 34_000;
-const MAX_PLAN_ITERATION_COUNT = 85_000;
+const PLAN_ITERATIONS_PER_ORDER_PAIR = 2;
+const PLAN_ITERATIONS_AT_100_ORDERS = 27_200;
+const MAX_PLAN_ITERATION_COUNT = 80_000;
 const MAX_SEQUENCE_ITERATION_COUNT = 4000;
 
 /** Small inputs converge early. For larger ones the limit is how long a manager waits. */
@@ -27,7 +27,7 @@ export const getSequenceBudget: Budget = orderCount =>
 /** Measured: `base` up to `BASE_STOP_COUNT` stops a route, plus `perStop` for each further stop. */
 const RELATIVE_ITERATION_TIMES = {
   distanceOnly: {base: 1, perStop: 0.007},
-  withCrossings: {base: 1.5, perStop: 0.05},
+  withCrossings: {base: 1.2, perStop: 0.045},
 };
 const BASE_STOP_COUNT = 20;
 
