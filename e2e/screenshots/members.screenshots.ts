@@ -1,4 +1,5 @@
 import {buildInviteFields} from '@tests/support/testAccounts';
+import {captureConnectionStates} from '../support/captureConnectionStates';
 import {expect, test} from '../support/fixtures';
 import {
   captureState,
@@ -14,6 +15,7 @@ test('drivers', async ({openApp, createApiClientFor}) => {
   const page = await openApp({user: admin, path: '/drivers', isPhone: true});
   await expect(page.getByText('jihun@example.com')).toBeVisible();
   await captureVariants(page, 'drivers', admin);
+  await captureConnectionStates(page, 'drivers');
 
   await page.getByRole('button', {name: /오지훈/}).click();
   await captureState(page, 'invite-sheet');

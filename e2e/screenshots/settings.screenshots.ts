@@ -1,4 +1,5 @@
 import {addMonths, toKstMonth} from '@domain/time/kst';
+import {captureConnectionStates} from '../support/captureConnectionStates';
 import {getDevPanel} from '../support/devPanel';
 import {expect, test} from '../support/fixtures';
 import {
@@ -66,6 +67,7 @@ test('settings of a driver', async ({openApp, createApiClientFor}) => {
     await callApi('getLivePositionKeys', {driverIds: [driver.id]});
     await expect(page.getByText('정수아')).toBeVisible();
     await captureState(page, 'access-log');
+    await captureConnectionStates(page, 'access-log');
   });
 
   await page.getByRole('button', {name: '동의 철회'}).click();

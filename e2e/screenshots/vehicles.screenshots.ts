@@ -1,3 +1,4 @@
+import {captureConnectionStates} from '../support/captureConnectionStates';
 import {expect, test} from '../support/fixtures';
 import {
   captureState,
@@ -10,6 +11,7 @@ test('vehicles', async ({openApp}) => {
   const page = await openApp({user: admin, path: '/vehicles'});
   await expect(page.getByText('12가3456')).toBeVisible();
   await captureVariants(page, 'vehicles', admin);
+  await captureConnectionStates(page, 'vehicles');
 
   await page.getByRole('button', {name: '메뉴 열기'}).click();
   await captureState(page, 'drawer');
