@@ -27,9 +27,16 @@ it('keeps one watch however often it is enabled', () => {
   expect(watchPosition).toHaveBeenCalledTimes(1);
 });
 
-it('watches again after an error before the first fix', () => {
+it('keeps the watch for 60 s after an error before the first fix', () => {
   observer.onError();
-  phone.clock.advance(5000);
+  phone.clock.advance(60_000);
+
+  expect(watchPosition).toHaveBeenCalledTimes(1);
+});
+
+it('watches again 90 s after an error before the first fix', () => {
+  observer.onError();
+  phone.clock.advance(90_000);
 
   expect(watchPosition).toHaveBeenCalledTimes(2);
 });
@@ -37,7 +44,7 @@ it('watches again after an error before the first fix', () => {
 it('keeps the watch after a later error', async () => {
   await emitFix();
   observer.onError();
-  phone.clock.advance(5000);
+  phone.clock.advance(90_000);
 
   expect(watchPosition).toHaveBeenCalledTimes(1);
 });

@@ -1,11 +1,14 @@
 import type {Unsubscribe} from '@/shared/platform/adapters';
 import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
 import type {GpsFix} from '@domain/model/track';
+import type {EpochMs} from '@domain/time/units';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {findLocationIssue} from '../permissions/permissionIssues';
 import type {PermissionService} from '../permissions/permissionService';
 
 const TICK_INTERVAL_MS = 5000;
+/** Without a network, the first fix needs at least 30 s of uninterrupted reception. */
+const FIRST_FIX_TIMEOUT_MS = 90_000;
 
 interface LocationState {
   /** Unfiltered. It is `null` while no watch runs. */
@@ -31,7 +34,7 @@ export function createLocationWatcher(
   let stopTicking: Unsubscribe | null = null;
   let clearWatch: Unsubscribe | null = null;
   let hasFixSinceTick = false;
-  let hasErrorSinceTick = false;
+  let firstErrorAt: EpochMs | null = null;
 
   function startWatch(): void {
     clearWatch ??= location.watchPosition({
@@ -41,7 +44,7 @@ export function createLocationWatcher(
         return onFix(fix);
       },
       onError() {
-        hasErrorSinceTick = true;
+        firstErrorAt ??= clock.getTime();
         permissions.refresh().catch(console.warn);
       },
     });
@@ -51,6 +54,7 @@ export function createLocationWatcher(
     if (clearWatch) {
       clearWatch();
       clearWatch = null;
+      firstErrorAt = null;
       store.setState({latestFix: null});
     }
   }
@@ -64,9 +68,17 @@ export function createLocationWatcher(
     }
   }
 
+  /** The provider reports one error both for a watch that it did not register and for a missing signal. */
+  function hasWatchFailed(): boolean {
+    return (
+      store.getState().latestFix === null &&
+      firstErrorAt !== null &&
+      clock.getTime() - firstErrorAt >= FIRST_FIX_TIMEOUT_MS
+    );
+  }
+
   function handleTick(): void {
-    // An error before the first fix can mean that the provider registered no watch.
-    if (hasErrorSinceTick && !store.getState().latestFix) {
+    if (hasWatchFailed()) {
       stopWatch();
       updateWatch();
     }
@@ -75,7 +87,6 @@ export function createLocationWatcher(
       permissions.refresh().catch(console.warn);
     }
     hasFixSinceTick = false;
-    hasErrorSinceTick = false;
     tickListeners.forEach(listener => listener());
   }
 

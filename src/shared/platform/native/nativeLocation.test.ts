@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
 import {createNativeLocation} from './nativeLocation';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -15,6 +16,8 @@ beforeEach(() => {
     onFix: async fix => fixes.push(fix),
   });
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 function emitResponse(coords, timestamp = 1000) {
   const [onResponse] = Geolocation.watchPosition.mock.lastCall;
@@ -59,6 +62,15 @@ it("rounds iOS's fractional timestamp, which the server would refuse", () => {
   emitResponse({}, 1000.625);
 
   expect(fixes).toMatchObject([{timestampMs: 1001}]);
+});
+
+it("replaces Android's timestamp with the device's time", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Date, 'now').mockReturnValue(301_000);
+
+  emitResponse({}, 1000);
+
+  expect(fixes).toMatchObject([{timestampMs: 301_000}]);
 });
 
 it('drops a response with a negative accuracy', () => {

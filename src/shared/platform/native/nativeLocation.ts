@@ -1,8 +1,10 @@
 import type {GpsFix} from '@domain/model/track';
+import type {EpochMs} from '@domain/time/units';
 import Geolocation, {
   type GeolocationOptions,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
 import type {LocationAdapter} from '../phoneAdapters';
 
 // The trip filter does the sampling; the library's default 100 m filter would cut corners.
@@ -15,13 +17,18 @@ const WATCH_OPTIONS: GeolocationOptions = {
   maximumAge: 0,
 };
 
+/** Returns the time on the device's clock. Android may use the satellites' clock, but reports no cached fix. */
+function toDeviceTime(timestamp: number): EpochMs {
+  return Platform.OS === 'android' ? Date.now() : Math.round(timestamp);
+}
+
 function toGpsFix({coords, timestamp}: GeolocationResponse): GpsFix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    // iOS reports fractions of a millisecond, and a negative speed if it is unknown.
-    timestampMs: Math.round(timestamp),
+    timestampMs: toDeviceTime(timestamp),
     accuracyM: coords.accuracy,
+    // iOS reports a negative speed if it is unknown.
     speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
   };
 }
