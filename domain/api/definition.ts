@@ -47,6 +47,8 @@ export const operationSchema = object({
   ownerUid: idField,
   /** The device's time of the user's action. */
   queuedAt: instantField,
+  /** When the recording that queued the operation started. */
+  recordingStartedAt: instantField.optional(),
 });
 
 export type OperationFields = InferType<typeof operationSchema>;

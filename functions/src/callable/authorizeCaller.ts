@@ -41,11 +41,12 @@ export async function authorizeCaller(
     );
   }
 
-  const wasQueuedWhileActive =
+  // A trip that is recording at the deactivation queues its last operations after it.
+  const beganWhileActive =
     operation !== null &&
     member.deactivatedAt !== null &&
-    operation.queuedAt < member.deactivatedAt;
-  if (!member.active && !wasQueuedWhileActive) {
+    (operation.recordingStartedAt ?? operation.queuedAt) < member.deactivatedAt;
+  if (!member.active && !beganWhileActive) {
     throw new ApiError('memberInactive', `members/${uid} is deactivated`);
   }
   // A deactivated manager's queue may finish their own trips, but not change anyone else's.

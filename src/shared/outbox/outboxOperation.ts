@@ -10,6 +10,7 @@ export type OutboxRequest<TName extends OperationName = OperationName> = {
     orderingKey: string;
     /** Names the trip or order in the list of what is waiting. */
     label: string;
+    recordingStartedAt?: OperationFields['recordingStartedAt'];
   };
 }[TName];
 

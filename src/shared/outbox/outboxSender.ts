@@ -1,6 +1,7 @@
 import type {ApiClient} from '@/shared/api/apiClient';
 import type {ConnectionState} from '@/shared/connection/connectionService';
 import {ApiError} from '@domain/api/errors';
+import {pick} from 'es-toolkit';
 import pLimit from 'p-limit';
 import type {StoreApi} from 'zustand/vanilla';
 import type {OutboxOperation} from './outboxOperation';
@@ -51,9 +52,15 @@ export function createOutboxSender(
   }
 
   async function sendOperation(operation: OutboxOperation): Promise<void> {
-    const {name, payload, operationId, ownerUid, queuedAt} = operation;
+    const {name, payload, operationId} = operation;
+    const operationFields = pick(operation, [
+      'operationId',
+      'ownerUid',
+      'queuedAt',
+      'recordingStartedAt',
+    ]);
     try {
-      await callApi(name, {...payload, operationId, ownerUid, queuedAt});
+      await callApi(name, {...payload, ...operationFields});
       await queue.markAcknowledged(operation);
       retriesById.delete(operationId);
     } catch (error) {

@@ -55,6 +55,8 @@ export function handleTripEvents(
         ),
         'info',
       );
+    } else if (session.store.getState().status === 'deactivated') {
+      showResult(i18n.t('tracking.summary.title'), 'info');
     } else {
       controls.setPrompt({type: 'summary', trip});
     }

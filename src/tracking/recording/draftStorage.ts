@@ -3,6 +3,7 @@ import type {UserRecords} from '@/shared/outbox/userStorage';
 import type {Services} from '@/shared/services/createServices';
 import type {TrackPoint} from '@domain/model/track';
 import {range, sortBy} from 'es-toolkit';
+import type {TripIdentity} from './recordingState';
 import type {TripDraft} from './tripDraft';
 
 const HEADER_NAME = 'recording/header';
@@ -57,6 +58,18 @@ export function createDraftStorage(
     return records;
   }
 
+  function enqueueRequests(
+    {startedAt}: TripIdentity,
+    requests: OutboxRequest[],
+    records: UserRecords,
+  ): Promise<void> {
+    return outbox.enqueueWithRecords(
+      ownerUid,
+      requests.map(request => ({...request, recordingStartedAt: startedAt})),
+      records,
+    );
+  }
+
   return {
     async load() {
       const header = (
@@ -79,7 +92,7 @@ export function createDraftStorage(
     async saveDraft(draft, requests) {
       const records = buildChangedRecords(draft);
       await (requests.length > 0
-        ? outbox.enqueueWithRecords(ownerUid, requests, records)
+        ? enqueueRequests(draft.identity, requests, records)
         : userStorage.writeRecords(records));
       storedPoints = draft.unqueuedPoints;
       pointRecordCount = Math.max(pointRecordCount, storedPoints.length);
@@ -91,9 +104,7 @@ export function createDraftStorage(
         draft: null,
         pointCount: 0,
       };
-      await outbox.enqueueWithRecords(ownerUid, requests, {
-        [HEADER_NAME]: header,
-      });
+      await enqueueRequests(identity, requests, {[HEADER_NAME]: header});
       // The trip is saved by now. If this fails, the end of the next trip removes the records.
       await userStorage
         .removeRecords(
