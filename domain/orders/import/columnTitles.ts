@@ -11,10 +11,11 @@ const OWNER = `(${RECIPIENT}|${CUSTOMER}|${DELIVERY})?`;
 const NAME = '(명|성명|성함|이름|(full)?name)';
 const ADDRESS = '(주소지?|address|addr)';
 const MOBILE =
-  '(휴대폰|휴대전화|핸드폰|mobile|cell|hp)(phone)?(번호|number|no)?1?';
+  '(휴대폰|휴대전화|핸드폰|폰|mobile|cell|hp)(phone)?(번호|number|no)?1?';
 const PHONE =
   '(연락처|(일반)?전화|(contact)?phone|tel|telephone|contact)(번호|number|no)?';
 const TIME_OWNER = `(희망)?${DELIVERY}?(희망|요청|가능)?`;
+const TIME = '(시간대?|시각|time|(time)?(window|slot))';
 
 const PHONE_TITLES = [
   `${RECIPIENT}${MOBILE}`,
@@ -22,6 +23,7 @@ const PHONE_TITLES = [
   `${OWNER}${MOBILE}`,
   `${OWNER}${PHONE}1?`,
   `${OWNER}(기타|추가)?${PHONE}2?`,
+  `(${RECIPIENT}|${CUSTOMER})?담당자(${MOBILE}|${PHONE})`,
 ];
 
 /** Each field's titles, best first. A field does not take a column that an earlier field has. */
@@ -61,19 +63,20 @@ const TITLE_SOURCES: [ImportField, string[]][] = [
       '(고객)?(요청|전달|특이|참고)사항|메[시세]지|메모|비고|instructions?|notes?|memo|comments?|remarks?',
     ],
   ],
-  ['timeWindow', [`${TIME_OWNER}(시간대?|시각|time|(time)?(window|slot))`]],
   [
     'windowStart',
     [
-      `${TIME_OWNER}((시간)?시작(시간|시각)?|(time)?(window)?start(time)?|timefrom|earliest)`,
+      `${TIME_OWNER}(${TIME}?(시작|부터|start|earliest)${TIME}?|${TIME}from|from${TIME})`,
     ],
   ],
   [
     'windowEnd',
     [
-      `${TIME_OWNER}((시간)?(종료|마감)(시간|시각)?|(time)?(window)?end(time)?|timeto|latest)`,
+      `${TIME_OWNER}(${TIME}?(종료|마감|까지|끝|end|latest)${TIME}?|${TIME}(to|until)|to${TIME})`,
     ],
   ],
+  // `시간(시작)` also reads as `시간`, so the start and the end choose first.
+  ['timeWindow', [`${TIME_OWNER}${TIME}`]],
   ['externalOrderId', ['(고객|쇼핑몰)?주문번호|order(id|no|number)']],
 ];
 

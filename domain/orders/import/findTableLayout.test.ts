@@ -44,6 +44,31 @@ it.each([
   ]);
 });
 
+it.each([
+  ['배송시간(시작)', '배송시간(종료)'],
+  ['시간(부터)', '시간(까지)'],
+  ['Window From', 'Window To'],
+  ['Earliest time', 'Latest time'],
+])('reads %s and %s as one time window', (startTitle, endTitle) => {
+  const rows = [
+    ['이름', '주소', startTitle, endTitle],
+    ['푸른꽃집', ADDRESS, '09:00', '12:00'],
+  ];
+
+  expect(parseCells(rows).orders).toMatchObject([
+    {windowStart: '09:00', windowEnd: '12:00'},
+  ]);
+});
+
+it.each(['폰번호', '담당자 연락처'])('reads %s as the phone number', title => {
+  const rows = [
+    ['거래처', '주소', title],
+    ['푸른꽃집', ADDRESS, PHONE],
+  ];
+
+  expect(parseCells(rows).orders).toMatchObject([{phoneNumber: PHONE}]);
+});
+
 it("takes the recipient's columns when the sender's have the same titles", () => {
   const rows = [
     ['보내는 분', '', '받는 분', ''],

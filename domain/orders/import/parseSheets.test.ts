@@ -21,6 +21,8 @@ describe('"label, address" lines', () => {
   it.each([
     ['a full-width comma', `푸른꽃집，${ADDRESS}`],
     ['a list number', `1. 푸른꽃집, ${ADDRESS}`],
+    ['a list number without a space', `2.푸른꽃집, ${ADDRESS}`],
+    ['a circled number', `① 푸른꽃집, ${ADDRESS}`],
     ['quotes', `"푸른꽃집", "${ADDRESS}"`],
     ['a trailing comma', `푸른꽃집, ${ADDRESS},`],
     ['no-break and zero-width spaces', `\u200B푸른꽃집,\u00A0${ADDRESS}`],
@@ -32,6 +34,21 @@ describe('"label, address" lines', () => {
     expect(
       parseLines([`푸른꽃집, ${PHONE}, ${ADDRESS}, 9시~11시`]).orders,
     ).toMatchObject([{...FLORIST, phoneNumber: PHONE, windowEnd: '11:00'}]);
+  });
+
+  it.each([' ', ' / '])(
+    'takes out a phone number that follows the address after "%s"',
+    separator => {
+      expect(
+        parseLines([`푸른꽃집, ${ADDRESS}${separator}${PHONE}`]).orders,
+      ).toMatchObject([{...FLORIST, phoneNumber: PHONE}]);
+    },
+  );
+
+  it('keeps a number that starts a name', () => {
+    expect(parseLines([`3.1운동기념관, ${ADDRESS}`]).orders[0].label).toBe(
+      '3.1운동기념관',
+    );
   });
 
   it('keeps symbols and markup as text', () => {

@@ -15,24 +15,25 @@ export const LINE_MAPPING: ColumnMapping = {
 
 /** A label that has a comma of its own is in quotes. */
 const LABEL_AND_REST = /^("[^"]*" ?(?=,)|[^,]*),?(.*)$/;
-const LIST_MARKER = /^(\d{1,4}[.)]|[-•·*]) /;
+/** `1.`, `1)`, `①` or a bullet, but not the start of `3.1운동기념관`. */
+const LIST_MARKER = /^(\d{1,4}[.)](?!\d)|[①-⑳]|[-•·*] )/;
+const TRAILING_PHONE_NUMBER = /(?<![, ])[ /]+(0\d{1,3}-\d{3,4}-\d{4})(?=,|$)/;
 
 /** A tab counts as a comma, because a few lines of a typed list may come from a spreadsheet. */
 function cleanLine(line: string): string {
-  return cleanCell(line.trim().replace(/,?\t+/g, ', ')).replace(
-    LIST_MARKER,
-    '',
-  );
+  return cleanCell(line.trim().replace(/,?\t+/g, ', '))
+    .replace(LIST_MARKER, '')
+    .trim();
 }
 
 function unquote(text: string): string {
   return trim(text, [' ', ',']).replace(/^"([^"]*)"$/, '$1');
 }
 
-/** Splits at the first comma. A phone number or a time between later commas is not part of the address. */
+/** Splits at the first comma. A phone number after the address, or a time between later commas, is not part of it. */
 function splitLine(line: string): string[] {
   const [, label = '', rest = ''] = LABEL_AND_REST.exec(line) ?? [];
-  const segments = rest.split(',');
+  const segments = rest.replace(TRAILING_PHONE_NUMBER, ',$1').split(',');
   const phoneNumber = segments.find(segment => isPhoneNumber(unquote(segment)));
   const timeWindow = segments.find(segment => isTimeWindow(unquote(segment)));
   const address = segments
