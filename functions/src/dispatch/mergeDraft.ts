@@ -7,10 +7,11 @@ import type {Member} from '@domain/model/member';
 import type {Order} from '@domain/model/order';
 import {compact} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
+import {readDocumentsByIds} from '../database/readDocumentsByIds';
 import {assignOrder, unassignOrder} from '../routes/orderAssignment';
 import {writePublishedRoutes} from '../routes/writePublishedRoutes';
 import {writeRouteDocuments} from '../routes/writeRouteDocuments';
-import {readDocumentsByIds, readPublishedRoutes} from './readBoard';
+import {readPublishedRoutes} from './readBoard';
 
 interface MergeResult {
   storedRoutes: RouteWithStops[];

@@ -15,32 +15,18 @@ import type {DispatchDay} from '@domain/model/dispatchDay';
 import type {Member} from '@domain/model/member';
 import type {Order} from '@domain/model/order';
 import type {RouteStop} from '@domain/model/route';
-import {compact, difference, union, uniq} from 'es-toolkit';
+import {compact, difference, union} from 'es-toolkit';
 import type {Handler} from '../callable/handler';
 import {getCollection, readDocuments} from '../database/database';
 import {readCompany} from '../database/readCompany';
 import {readCompanyDocument} from '../database/readCompanyDocument';
-import {assertVersion, readDay} from './dispatchDay';
 import {
-  queryDayOrders,
   readDocumentsByIds,
-  readDriversState,
-} from './readBoard';
+  requireDocumentsByIds,
+} from '../database/readDocumentsByIds';
+import {assertVersion, readDay} from './dispatchDay';
+import {queryDayOrders, readDriversState} from './readBoard';
 import {saveDraftChange} from './saveDraft';
-
-async function readOrders(
-  companyId: string,
-  orderIds: readonly string[],
-): Promise<Order[]> {
-  const orders = await readDocumentsByIds('orders', companyId, orderIds);
-  if (orders.length < uniq(orderIds).length) {
-    throw new ApiError(
-      'notFound',
-      `each of orderIds must exist in company ${companyId}`,
-    );
-  }
-  return orders;
-}
 
 async function readActiveDriver(
   companyId: string,
@@ -103,7 +89,7 @@ export const moveStops: Handler<'moveStops'> = async (
   const draftStopIds = orderIds.map(id => getDraftId(id, serviceDate));
   const [day, orders, draftStops, toDriver] = await Promise.all([
     readDay(companyId, serviceDate),
-    readOrders(companyId, orderIds),
+    requireDocumentsByIds('orders', companyId, orderIds),
     readDocumentsByIds('routeStops', companyId, draftStopIds),
     toDriverId === null ? null : readActiveDriver(companyId, toDriverId),
   ]);

@@ -4,18 +4,13 @@ import {
 } from '@domain/deliveries/routeWithStops';
 import type {BoardState} from '@domain/dispatch/board/boardState';
 import {getDraftId} from '@domain/dispatch/board/draftRoute';
-import type {DocumentsByCollection} from '@domain/model/collections';
 import type {DispatchDay} from '@domain/model/dispatchDay';
 import type {Order} from '@domain/model/order';
 import {getPublishedRouteId} from '@domain/model/route';
-import {chunk, uniq} from 'es-toolkit';
-import {
-  getFirestore,
-  type DocumentSnapshot,
-  type Query,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import {chunk} from 'es-toolkit';
+import type {Query, Transaction} from 'firebase-admin/firestore';
 import {getCollection, readDocuments} from '../database/database';
+import {readDocumentsByIds} from '../database/readDocumentsByIds';
 
 const MAX_IN_FILTER_LENGTH = 30;
 
@@ -34,30 +29,6 @@ export function queryDayOrders(day: DispatchDay): Query<Order> {
     '==',
     false,
   );
-}
-
-/** Omits an id that does not exist in the company. */
-export async function readDocumentsByIds<
-  TName extends 'members' | 'orders' | 'routes' | 'routeStops',
->(
-  collectionName: TName,
-  companyId: string,
-  ids: readonly string[],
-  transaction?: Transaction,
-): Promise<DocumentsByCollection[TName][]> {
-  if (ids.length === 0) {
-    return [];
-  }
-  const collection = getCollection(collectionName);
-  const references = uniq(ids).map(id => collection.doc(id));
-  // Firestore.getAll applies the converter, but its declaration drops the document type.
-  const snapshots = (await (transaction ?? getFirestore()).getAll(
-    ...references,
-  )) as DocumentSnapshot<DocumentsByCollection[TName]>[];
-  return snapshots.flatMap(snapshot => {
-    const document = snapshot.data();
-    return document?.companyId === companyId ? [document] : [];
-  });
 }
 
 export async function readDayRoutes(

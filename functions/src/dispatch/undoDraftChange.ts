@@ -8,8 +8,9 @@ import {buildDraftRoute} from '@domain/dispatch/board/draftRoute';
 import {buildPendingStop} from '@domain/dispatch/board/routeStops';
 import type {DispatchDay, DraftRouteSnapshot} from '@domain/model/dispatchDay';
 import type {Handler} from '../callable/handler';
+import {readDocumentsByIds} from '../database/readDocumentsByIds';
 import {assertVersion, readDay} from './dispatchDay';
-import {readDocumentsByIds, readDraftRoutes} from './readBoard';
+import {readDraftRoutes} from './readBoard';
 import {replaceDraftRoutes} from './saveDraft';
 
 /** Builds the stops from the current orders, and omits an order that is no longer dispatchable. */

@@ -12,27 +12,10 @@ import {compact, isEqual, uniq} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {MemberContext} from '../callable/handler';
 import {getCollection, runTransaction} from '../database/database';
+import {requireDocumentsByIds} from '../database/readDocumentsByIds';
 import {notifyDrivers} from '../routes/notifyDrivers';
 import {findRoute} from '../routes/readPublishedRoute';
 import {writePublishedRoutes} from '../routes/writePublishedRoutes';
-import {readOrdersById} from './readOrders';
-
-async function readCompanyOrders(
-  orderIds: readonly string[],
-  companyId: string,
-  transaction: Transaction,
-): Promise<Order[]> {
-  const orders = await readOrdersById(orderIds, transaction);
-  return orders.map((order, index) => {
-    if (order?.companyId !== companyId) {
-      throw new ApiError(
-        'notFound',
-        `orders/${orderIds[index]} does not exist in company ${companyId}`,
-      );
-    }
-    return order;
-  });
-}
 
 function assertChangeable({id, deleted, status, label}: Order): void {
   if (deleted) {
@@ -81,9 +64,10 @@ export async function changeOrders(
   changeOrder: (order: Order) => Order,
 ): Promise<Order[]> {
   const result = await runTransaction(async transaction => {
-    const storedOrders = await readCompanyOrders(
-      uniq(orderIds),
+    const storedOrders = await requireDocumentsByIds(
+      'orders',
       member.companyId,
+      orderIds,
       transaction,
     );
     const orders = storedOrders.map(changeOrder);
