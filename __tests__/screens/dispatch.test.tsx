@@ -1,3 +1,4 @@
+import {addDays} from '@domain/time/kst';
 import {act, waitFor, within} from '@testing-library/react-native';
 import {updateStoredDocument} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
@@ -68,6 +69,50 @@ describe('before dispatch', () => {
     expect(await app.findByText('새봄약국')).toBeOnTheScreen();
   });
 
+  it('dispatches an order whose geocoding was interrupted', async () => {
+    const board = await createTestBoard({driverCount: 1});
+    await board.addOrder('Ready');
+    await board.addOrder('Imported', {status: 'new', lat: null, lng: null});
+    const app = await openBoard(board);
+
+    await app.press('Auto dispatch');
+
+    await expectRows(app, ['1 Ready', '2 Imported']);
+  });
+
+  it('links to the unfinished orders of earlier days', async () => {
+    const board = await createTestBoard();
+    await board.forDate(addDays(board.serviceDate, -3)).addOrder('새봄약국');
+    const app = await launchApp({user: board.admin});
+    await app.findByText('1 unfinished order from an earlier day');
+
+    await app.press('View orders');
+
+    expect(await app.findByText('새봄약국')).toBeOnTheScreen();
+  });
+
+  it('disables Auto dispatch on a past date', async () => {
+    const board = await createTestBoard();
+    await board.forDate(addDays(board.serviceDate, -2)).addOrder('A');
+    const app = await launchApp({user: board.admin});
+
+    await app.press('Previous day');
+
+    await app.findByText(/This date has passed/);
+    expect(app.getByRole('button', {name: 'Auto dispatch'})).toBeDisabled();
+  });
+
+  it('marks an ETA after midnight as the next day', async () => {
+    const board = await createTestBoard({driverCount: 1});
+    await board.addOrder('A', {northM: 5001});
+    await board.call('setDepartureTime', {departureTime: '23:55'});
+    const app = await openBoard(board);
+
+    await app.press('Auto dispatch');
+
+    expect(await app.findByText('00:07 +1d')).toBeOnTheScreen();
+  });
+
   it('marks a stop whose ETA is after its time window', async () => {
     const board = await createTestBoard({driverCount: 1});
     await board.addOrder('A', {northM: 4999, windowEnd: '09:00'});
@@ -131,6 +176,14 @@ describe('with a draft', () => {
 
     expect(
       await app.findByText(/“E2” was edited after this draft/),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns of an order that became ready after the draft was made', async () => {
+    await board.addOrder('Late');
+
+    expect(
+      await app.findByText('1 order is not in this draft'),
     ).toBeOnTheScreen();
   });
 

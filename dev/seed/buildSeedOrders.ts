@@ -21,7 +21,8 @@ export function buildSeedOrders(companyId: string): Order[] {
       // No subscriber number starts with 0000.
       phoneNumber: `010-0000-${1001 + index}`,
       instructions: INSTRUCTIONS[index % INSTRUCTIONS.length],
-      ...(index % 8 === 1 && {windowStart: '09:00', windowEnd: '18:00'}),
+      // Without an end, no stop is late when the seed is dispatched in the evening.
+      ...(index % 8 === 1 && {windowStart: '10:00'}),
     }),
   );
   const orderWithoutLocation = buildOrder({

@@ -19,7 +19,7 @@ export interface UndoStep {
   unassignedOrderIds: string[];
 }
 
-export interface Publication {
+interface Publication {
   /** The `expectedVersion` of the request that published. */
   draftVersion: number;
   managerId: string;

@@ -42,7 +42,7 @@ export interface OrderEvent {
 }
 
 /** An approximate position only centres the pin picker. */
-export type GeocodeFailure =
+type GeocodeFailure =
   | {status: 'approximate'; position: Position}
   | {status: 'notFound' | 'unavailable'};
 

@@ -3,7 +3,7 @@ import type {KstDate} from '../time/kst';
 import type {EpochMs} from '../time/units';
 import type {DeliveryDetails} from './order';
 
-export type RouteStatus = 'draft' | 'published' | 'done';
+type RouteStatus = 'draft' | 'published' | 'done';
 export type StopStatus = 'pending' | 'delivered' | 'failed';
 
 export interface Route {

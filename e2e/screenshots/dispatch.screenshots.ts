@@ -1,7 +1,8 @@
+import {buildOrder} from '@dev/fixtures/builders';
 import {PUBLIC_BUILDINGS} from '@dev/fixtures/publicBuildings';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {saveReadyOrders, TEST_DEPOT} from '@dev/fixtures/saveReadyOrders';
-import {updateStoredDocument} from '@tests/support/database';
+import {saveDocuments, updateStoredDocument} from '@tests/support/database';
 import {deleteStoredDocuments} from '@tests/support/deleteStoredDocuments';
 import {createTestCompany} from '@tests/support/testCompany';
 import {getCenter, startMouseDrag} from '../support/drag';
@@ -106,6 +107,23 @@ test('dispatch sheets and failures', async ({openApp}) => {
   await updateStoredDocument('orders', orders[0].id, {windowEnd: '12:00'});
   await expect(page.getByText(/주문이 수정되었습니다/)).toBeVisible();
   await captureState(page, 'dispatch-out-of-date');
+});
+
+test('dispatch while imported orders are geocoded', async ({openApp}) => {
+  const {admin, company} = await seedTestCompany();
+  const page = await openApp({user: admin});
+  await runAutoDispatch(page);
+
+  const releaseLookups = await holdRequests(page, '**/api');
+  await saveDocuments('orders', [
+    buildOrder({companyId: company.id, status: 'new', lat: null, lng: null}),
+  ]);
+  await expect(page.getByText('주소로 위치를 찾는 중')).toBeVisible();
+  await captureState(page, 'dispatch-geocoding');
+
+  releaseLookups();
+  await expect(page.getByText(/배차안에 빠져 있습니다/)).toBeVisible();
+  await captureState(page, 'dispatch-order-not-in-draft');
 });
 
 test('dispatch after Publish', async ({openApp}) => {

@@ -1,3 +1,4 @@
+import {GeocodingProvider} from '@/entities/order/model/GeocodingProvider';
 import {TripSheets} from '@/features/today/trip/TripSheets';
 import type {Membership} from '@/shared/auth/session';
 import {MembershipContext} from '@/shared/auth/useSession';
@@ -51,30 +52,32 @@ export function MemberNavigator({
         <GestureHandlerRootView>
           {/* Sheets render here, so that they can use the two contexts above. */}
           <OverlayProvider>
-            <Drawer.Navigator
-              initialRouteName={
-                sections.find(section => section.id === homeSectionId)?.id
-              }
-              backBehavior="fullHistory"
-              drawerContent={props => <DrawerContent {...props} />}
-              screenOptions={{
-                headerShown: false,
-                drawerType: isWideScreen ? 'permanent' : 'front',
-                drawerStyle: {
-                  width: isWideScreen ? SIDEBAR_WIDTH : drawerWidth,
-                  borderTopRightRadius: 0,
-                  borderBottomRightRadius: 0,
-                },
-                overlayAccessibilityLabel: t('navigation.closeMenu'),
-                // The edge swipe belongs to the system's back gesture and to the maps.
-                swipeEdgeWidth: 0,
-              }}>
-              {sections.map(section => (
-                <Drawer.Screen key={section.id} name={section.id}>
-                  {() => <SectionStack section={section} />}
-                </Drawer.Screen>
-              ))}
-            </Drawer.Navigator>
+            <GeocodingProvider>
+              <Drawer.Navigator
+                initialRouteName={
+                  sections.find(section => section.id === homeSectionId)?.id
+                }
+                backBehavior="fullHistory"
+                drawerContent={props => <DrawerContent {...props} />}
+                screenOptions={{
+                  headerShown: false,
+                  drawerType: isWideScreen ? 'permanent' : 'front',
+                  drawerStyle: {
+                    width: isWideScreen ? SIDEBAR_WIDTH : drawerWidth,
+                    borderTopRightRadius: 0,
+                    borderBottomRightRadius: 0,
+                  },
+                  overlayAccessibilityLabel: t('navigation.closeMenu'),
+                  // The edge swipe belongs to the system's back gesture and to the maps.
+                  swipeEdgeWidth: 0,
+                }}>
+                {sections.map(section => (
+                  <Drawer.Screen key={section.id} name={section.id}>
+                    {() => <SectionStack section={section} />}
+                  </Drawer.Screen>
+                ))}
+              </Drawer.Navigator>
+            </GeocodingProvider>
             {isPhone && <TripSheets />}
           </OverlayProvider>
         </GestureHandlerRootView>

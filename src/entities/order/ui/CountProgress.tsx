@@ -31,7 +31,10 @@ export function CountProgress({
       </View>
       <ProgressBar
         segments={[
-          {fraction: completedCount / totalCount, color: colors.brand},
+          {
+            fraction: completedCount / Math.max(totalCount, 1),
+            color: colors.brand,
+          },
         ]}
       />
     </View>

@@ -3,11 +3,13 @@ import type {Position} from '@domain/geo/position';
 import type {Member} from '@domain/model/member';
 import type {DeliveryDetails} from '@domain/model/order';
 import type {StopStatus} from '@domain/model/route';
+import type {KstDate} from '@domain/time/kst';
 import type {EpochMs} from '@domain/time/units';
 
 /** A route's stop, or an unassigned order, whose `driverId`, `seq` and `eta` are `null`. */
 export interface BoardStop extends DeliveryDetails, Position {
   orderId: string;
+  serviceDate: KstDate;
   driverId: string | null;
   seq: number | null;
   eta: EpochMs | null;

@@ -20,7 +20,14 @@ import type {BoardData} from './useBoardData';
 function convertRouteStop(stop: RouteStop): BoardStop {
   return {
     ...getStopDetails(stop),
-    ...pick(stop, ['orderId', 'driverId', 'seq', 'eta', 'status']),
+    ...pick(stop, [
+      'orderId',
+      'serviceDate',
+      'driverId',
+      'seq',
+      'eta',
+      'status',
+    ]),
     requiresPickup: stop.requiresPickup && isPending(stop),
     latenessMs: isPending(stop)
       ? computeLatenessMs(stop, stop.serviceDate, stop.eta)
@@ -38,6 +45,7 @@ function buildUnassignedColumn(orders: readonly LocatedOrder[]): BoardColumn {
     stops: orders.map(order => ({
       ...getStopDetails(order),
       orderId: order.id,
+      serviceDate: order.serviceDate,
       driverId: null,
       seq: null,
       eta: null,

@@ -3,10 +3,10 @@ import type {Palette} from '@/shared/theme/palette';
 import {getRouteColor} from '@/shared/theme/routeColors';
 import {isPending} from '@domain/deliveries/progress';
 import {SERVICE_MS} from '@domain/dispatch/schedule';
-import {toKstTime} from '@domain/time/kst';
 import {compact} from 'es-toolkit';
 import type {TFunction} from 'i18next';
 import type {BoardColumn} from './boardColumn';
+import {formatEta} from './formatEta';
 
 export function getColumnName(t: TFunction, column: BoardColumn): string {
   if (column.driverId === null) {
@@ -28,8 +28,11 @@ export function formatColumnFigures(t: TFunction, column: BoardColumn): string {
       count: stops.length,
     }),
     route && formatKm(route.totalKm),
-    lastEta &&
-      t('dispatch.route.endTime', {time: toKstTime(lastEta + SERVICE_MS)}),
+    route &&
+      lastEta &&
+      t('dispatch.route.endTime', {
+        time: formatEta(t, lastEta + SERVICE_MS, route.serviceDate),
+      }),
   ]);
   return figures.join(' · ');
 }

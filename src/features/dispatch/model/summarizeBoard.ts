@@ -3,7 +3,6 @@ import {hasDraft} from '@domain/dispatch/board/boardState';
 import {isWorking} from '@domain/dispatch/board/daySettings';
 import {findDraftConflict} from '@domain/dispatch/board/findDraftConflict';
 import {sumKm} from '@domain/geo/tenths';
-import type {Order} from '@domain/model/order';
 import {compact, sumBy} from 'es-toolkit';
 import type {BoardColumn} from './boardColumn';
 import type {BoardData} from './useBoardData';
@@ -14,8 +13,10 @@ export interface BoardSummary {
   conflict: ApiError | null;
   /** The unassigned orders that auto dispatch would assign. */
   readyCount: number;
+  /** The orders that will be ready or excluded once their addresses are looked up. */
+  geocodingCount: number;
   /** The orders that cannot be dispatched, because they have no location. */
-  excludedOrders: Order[];
+  excludedCount: number;
   stopCount: number;
   workingCount: number;
   totalKm: number;
@@ -31,9 +32,9 @@ export function summarizeBoard(
     hasDraft: hasDraft(data),
     conflict: findDraftConflict(draftRoutes, orders, members),
     readyCount: columns.find(({driverId}) => !driverId)?.stops.length ?? 0,
-    excludedOrders: orders.filter(
-      ({status}) => status === 'needs_location' || status === 'new',
-    ),
+    geocodingCount: orders.filter(({status}) => status === 'new').length,
+    excludedCount: orders.filter(({status}) => status === 'needs_location')
+      .length,
     stopCount: sumBy(routes, route => route.stops.length),
     workingCount: members.filter(member => isWorking(member, day)).length,
     totalKm: sumKm(routes.map(route => route.totalKm)),

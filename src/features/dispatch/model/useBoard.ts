@@ -1,4 +1,6 @@
-import {useNow} from '@/shared/lib/useNow';
+import {useGeocoding} from '@/entities/order/model/GeocodingProvider';
+import {useOverdueOrders} from '@/entities/order/model/orderQueries';
+import {useNow, useToday} from '@/shared/lib/useNow';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import type {Member} from '@domain/model/member';
 import {MS_PER_MINUTE} from '@domain/time/units';
@@ -14,7 +16,11 @@ import {useSequentialApi} from './useSequentialApi';
 export interface BoardModel
   extends BoardSummary, DaySettings, DraftActions, BoardSelection {
   activeMembers: Member[];
+  isPastDate: boolean;
+  /** The unfinished orders of earlier dates. It is 0 unless the board shows today. */
+  overdueCount: number;
   canAutoDispatch: boolean;
+  openOrders(): void;
   openOrderImport(): void;
   openExcludedOrders(): void;
   openMembers(): void;
@@ -42,6 +48,13 @@ export function useBoard(storedData: BoardData): BoardModel {
   const actions = useDraftActions(data.day, storedColumns, callApi);
   const selection = useBoardSelection(actions.columns);
   const date = data.day.serviceDate;
+  const today = useToday();
+  const overdueOrders = useOverdueOrders(today);
+  const geocoding = useGeocoding();
+  const isPastDate = date < today;
+  // A failed lookup must not hold up the orders that are ready.
+  const isAwaitingGeocoding =
+    summary.geocodingCount > 0 && geocoding.error === null;
 
   return {
     ...summary,
@@ -49,11 +62,17 @@ export function useBoard(storedData: BoardData): BoardModel {
     ...actions,
     ...selection,
     activeMembers: data.members.filter(member => member.active),
+    isPastDate,
+    overdueCount: date === today ? overdueOrders.length : 0,
     canAutoDispatch:
-      summary.workingCount > 0 && (summary.readyCount > 0 || summary.hasDraft),
+      !isPastDate &&
+      !isAwaitingGeocoding &&
+      summary.workingCount > 0 &&
+      (summary.readyCount > 0 || summary.hasDraft),
+    openOrders: () => openScreen('Orders', {}),
     openOrderImport: () => openScreen('OrderImport', {date}),
     openExcludedOrders: () =>
-      openScreen('Orders', {date, status: summary.excludedOrders[0].status}),
+      openScreen('Orders', {date, status: 'needs_location'}),
     openMembers: () => openScreen('Members'),
     openLiveMap: () => openScreen('LiveMap'),
   };

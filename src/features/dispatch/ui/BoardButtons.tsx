@@ -45,7 +45,7 @@ export function PrimaryButton({
       />
     );
   }
-  if (board.stopCount > 0 && board.readyCount === 0) {
+  if (board.stopCount > 0 && board.readyCount + board.geocodingCount === 0) {
     return (
       <Button
         title={t('dispatch.openLiveMap')}

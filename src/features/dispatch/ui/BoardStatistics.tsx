@@ -5,7 +5,8 @@ import type {BoardProps} from '../model/useBoard';
 
 export function BoardStatistics({board}: BoardProps): React.JSX.Element {
   const {t} = useTranslation();
-  const unassignedCount = board.readyCount + board.excludedOrders.length;
+  const unassignedCount =
+    board.readyCount + board.geocodingCount + board.excludedCount;
   return (
     <>
       <Statistic

@@ -9,11 +9,12 @@ import {View} from 'react-native';
 import type {BoardProps} from '../model/useBoard';
 import {AutoDispatchButton, PrimaryButton} from './BoardButtons';
 import {BoardMap} from './BoardMap';
-import {ExcludedOrdersNotice, StatusNotice} from './BoardNotices';
 import {BoardStatistics} from './BoardStatistics';
 import {PhoneColumns} from './columns/PhoneColumns';
+import {ExcludedOrdersNotice, GeocodingBanner} from './LocationNotices';
 import {RunningIndicator} from './RunningIndicator';
 import {SetupPanel} from './SetupPanel';
+import {StatusNotice} from './StatusNotice';
 
 function FloatingControls({board}: BoardProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -75,6 +76,7 @@ export function PhoneBoard({board}: BoardProps): React.JSX.Element {
       <View className="flex-row flex-wrap justify-between gap-x-3 border-b border-outline bg-card px-4 py-2">
         <BoardStatistics board={board} />
       </View>
+      <GeocodingBanner board={board} />
       <StatusNotice board={board} />
       <ExcludedOrdersNotice board={board} />
       {hasMap && (

@@ -15,7 +15,7 @@ export function SetupPanel({board}: BoardProps): React.JSX.Element {
   return (
     <ScrollContent>
       <SetupChecklist />
-      {board.readyCount === 0 && (
+      {board.readyCount + board.geocodingCount === 0 && (
         <Card className="p-0">
           <EmptyState
             icon={PackageOpen}

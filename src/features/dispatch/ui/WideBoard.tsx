@@ -9,11 +9,12 @@ import {View} from 'react-native';
 import type {BoardProps} from '../model/useBoard';
 import {AutoDispatchButton, PrimaryButton} from './BoardButtons';
 import {BoardMap} from './BoardMap';
-import {ExcludedOrdersNotice, StatusNotice} from './BoardNotices';
 import {BoardStatistics} from './BoardStatistics';
 import {WideColumns} from './columns/WideColumns';
+import {ExcludedOrdersNotice, GeocodingBanner} from './LocationNotices';
 import {RunningIndicator} from './RunningIndicator';
 import {SetupPanel} from './SetupPanel';
+import {StatusNotice} from './StatusNotice';
 
 function Toolbar({board}: BoardProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -55,6 +56,7 @@ export function WideBoard({board}: BoardProps): React.JSX.Element {
   return (
     <>
       <Toolbar board={board} />
+      <GeocodingBanner board={board} />
       <StatusNotice board={board} />
       <View className={hasRoutes ? 'flex-1 flex-col' : 'flex-1 flex-row'}>
         {hasMap && (

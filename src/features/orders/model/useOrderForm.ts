@@ -3,6 +3,7 @@ import {
   type FormSubmission,
 } from '@/shared/form/useFormSubmission';
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
+import {useDateParam} from '@/shared/navigation/useDateParam';
 import {useServices} from '@/shared/services/ServicesContext';
 import {orderFieldsSchema} from '@domain/api/orders';
 import {generateId} from '@domain/model/generateId';
@@ -12,7 +13,6 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDateParam} from '@/shared/navigation/useDateParam';
 
 const EMPTY_DETAILS = {
   label: '',

@@ -1,8 +1,8 @@
 import {useToday} from '@/shared/lib/useNow';
+import {toDateParams, useDateParam} from '@/shared/navigation/useDateParam';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import type {KstDate} from '@domain/time/kst';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {toDateParams, useDateParam} from '@/shared/navigation/useDateParam';
 import {useImportPreview, type ImportPreviewModel} from './useImportPreview';
 
 export interface OrderImportScreenModel extends ImportPreviewModel {

@@ -1,10 +1,10 @@
+import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import type {QueryResult} from '@/shared/query/queryResult';
 import {useDerivedQuery} from '@/shared/query/useLiveQuery';
 import type {Order} from '@domain/model/order';
 import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
-import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 
 interface OrderLocationsScreenModel {
   ordersQuery: QueryResult<Order[]>;

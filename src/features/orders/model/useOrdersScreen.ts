@@ -1,6 +1,8 @@
 import {useMembers} from '@/entities/member/model/useMembers';
+import {useOverdueOrders} from '@/entities/order/model/orderQueries';
 import {useOrders} from '@/entities/order/model/useOrders';
 import {useToday} from '@/shared/lib/useNow';
+import {useDateParam} from '@/shared/navigation/useDateParam';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import type {QueryResult} from '@/shared/query/queryResult';
@@ -13,8 +15,6 @@ import type {KstDate} from '@domain/time/kst';
 import {countBy, uniqBy} from 'es-toolkit';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {buildOrderList, searchOrders, type ListedOrder} from './filterOrders';
-import {useOverdueOrders} from '@/entities/order/model/orderQueries';
-import {useDateParam} from '@/shared/navigation/useDateParam';
 
 export interface OrdersScreenModel {
   serviceDate: KstDate;

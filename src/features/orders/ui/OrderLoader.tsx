@@ -1,3 +1,4 @@
+import {useOrder} from '@/entities/order/model/orderQueries';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -7,7 +8,6 @@ import type {Order} from '@domain/model/order';
 import PackageX from 'lucide-react-native/icons/package-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOrder} from '@/entities/order/model/orderQueries';
 
 interface OrderLoaderProps {
   orderId: string;

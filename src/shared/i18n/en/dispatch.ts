@@ -6,6 +6,7 @@ export const dispatch = {
   openLiveMap: 'Open live map',
   unassigned: 'Unassigned',
   formerMember: 'Former driver',
+  nextDayTime: '{{time}} +1d',
   orderCount_one: '{{count, number}} order',
   orderCount_other: '{{count, number}} orders',
   stopCount_one: '{{count, number}} stop',
@@ -28,6 +29,10 @@ export const dispatch = {
     fix: 'Fix',
     offDuty: '{{name}} is off but still has stops',
     move: 'Move',
+    notInDraft_one: '{{count, number}} order is not in this draft',
+    notInDraft_other: '{{count, number}} orders are not in this draft',
+    pastDate: 'This date has passed. Move its orders to today',
+    review: 'View orders',
     unpublished: 'Drivers get these changes when you publish',
   },
   noOrders: {

@@ -6,6 +6,7 @@ export const dispatch = {
   openLiveMap: '실시간 위치 보기',
   unassigned: '미배차',
   formerMember: '탈퇴한 기사',
+  nextDayTime: '익일 {{time}}',
   orderCount_one: '{{count, number}}건',
   orderCount_other: '{{count, number}}건',
   stopCount_one: '{{count, number}}곳',
@@ -28,6 +29,10 @@ export const dispatch = {
     fix: '수정',
     offDuty: '휴무인 {{name}} 기사에게 남은 배송이 있습니다',
     move: '옮기기',
+    notInDraft_one: '주문 {{count, number}}건이 배차안에 빠져 있습니다',
+    notInDraft_other: '주문 {{count, number}}건이 배차안에 빠져 있습니다',
+    pastDate: '지난 날짜의 주문은 오늘로 옮긴 뒤 배차해 주세요',
+    review: '주문 보기',
     unpublished: '배차를 확정해야 변경 내용이 기사에게 전달됩니다',
   },
   noOrders: {

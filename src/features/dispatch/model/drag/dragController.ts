@@ -9,7 +9,7 @@ export interface Point {
   y: number;
 }
 
-export interface DropZone {
+interface DropZone {
   /** Returns the edit that dropping `stop` at `pointer` makes in this zone. */
   findEdit(stop: BoardStop, pointer: Point): DraftEdit | null;
   /** Scrolls one step if `pointer` is near an end of the zone. */

@@ -2,7 +2,6 @@ import {Icon} from '@/shared/ui/Icon';
 import {Tag} from '@/shared/ui/Tag';
 import {Text} from '@/shared/ui/Text';
 import {isPending} from '@domain/deliveries/progress';
-import {toKstTime} from '@domain/time/kst';
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import {isEqual} from 'es-toolkit';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
@@ -11,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {BoardStop} from '../../model/boardColumn';
 import {useDrag, type Drag} from '../../model/drag/dragController';
+import {formatEta} from '../../model/formatEta';
 import type {BoardSheet} from '../../model/useBoardSelection';
 import {DragSource} from '../drag/DragSource';
 
@@ -57,7 +57,7 @@ function StopTiming({stop}: {stop: BoardStop}): React.JSX.Element {
             'text-sm',
             isLate ? 'text-error' : 'text-foregroundMuted',
           )}>
-          {toKstTime(stop.eta)}
+          {formatEta(t, stop.eta, stop.serviceDate)}
         </Text>
       )}
     </>

@@ -5,7 +5,6 @@ import {Notice} from '@/shared/ui/Notice';
 import {Sheet} from '@/shared/ui/Sheet';
 import {Tag} from '@/shared/ui/Tag';
 import {isPending} from '@domain/deliveries/progress';
-import {toKstTime} from '@domain/time/kst';
 import {MS_PER_MINUTE} from '@domain/time/units';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
@@ -18,6 +17,7 @@ import {View} from 'react-native';
 import type {BoardColumn, BoardStop} from '../../model/boardColumn';
 import {createReorderEdit} from '../../model/draftEdit';
 import {getColumnName} from '../../model/columnAppearance';
+import {formatEta} from '../../model/formatEta';
 import type {BoardProps} from '../../model/useBoard';
 
 const REORDER_BUTTONS = [
@@ -45,7 +45,7 @@ function StopDetails({column, stop}: StopSheetProps): React.JSX.Element {
       {eta !== null && isPending(stop) && (
         <ListRow
           title={t('dispatch.stop.eta')}
-          value={toKstTime(eta)}
+          value={formatEta(t, eta, stop.serviceDate)}
           trailing={
             minutes > 0 && (
               <Tag text={t('dispatch.stop.lateBy', {minutes})} tone="error" />

@@ -1,5 +1,6 @@
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useToday} from '@/shared/lib/useNow';
+import {toDateParams} from '@/shared/navigation/useDateParam';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
 import {BottomBar} from '@/shared/ui/BottomBar';
 import {Button} from '@/shared/ui/Button';
@@ -9,7 +10,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {toDateParams} from '@/shared/navigation/useDateParam';
 import {RescheduleSheet} from '../RescheduleSheet';
 
 export function CreatedOrderBar({order}: {order: Order}): React.JSX.Element {

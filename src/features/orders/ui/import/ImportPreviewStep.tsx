@@ -1,3 +1,4 @@
+import {CountProgress} from '@/entities/order/ui/CountProgress';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {BottomBar} from '@/shared/ui/BottomBar';
 import {Button} from '@/shared/ui/Button';
@@ -8,7 +9,6 @@ import {View} from 'react-native';
 import type {ImportDraft} from '../../model/useImportPreview';
 import {useImportSubmission} from '../../model/useImportSubmission';
 import type {OrderImportScreenModel} from '../../model/useOrderImportScreen';
-import {CountProgress} from '@/entities/order/ui/CountProgress';
 import {ColumnMappingStep} from './ColumnMappingStep';
 import {ImportSummary} from './ImportSummary';
 import {PreviewRowList} from './PreviewRowList';

@@ -1,5 +1,8 @@
+import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
+import {GeocodingProgress} from '@/entities/order/ui/GeocodingProgress';
 import {useAsyncAction} from '@/shared/lib/useAsyncAction';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
+import {Card} from '@/shared/ui/Card';
 import {Notice} from '@/shared/ui/Notice';
 import type {Order} from '@domain/model/order';
 import {partition} from 'es-toolkit';
@@ -8,9 +11,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 import {useOrderCommands} from '../../model/useOrderCommands';
-import {GeocodingProgress} from '../location/GeocodingProgress';
 import {RescheduleSheet} from '../RescheduleSheet';
 
 /** The work that keeps orders from being dispatched, each with its next action. */
@@ -36,7 +37,9 @@ export function OrderNotices({
   return (
     <>
       {pendingOrders.length > 0 && (
-        <GeocodingProgress pendingOrders={pendingOrders} />
+        <Card>
+          <GeocodingProgress />
+        </Card>
       )}
       {retryableOrders.length > 0 && (
         <Notice

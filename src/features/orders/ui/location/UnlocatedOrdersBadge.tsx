@@ -1,9 +1,9 @@
+import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 import {formatInteger} from '@/shared/i18n/formatters';
 import {Tag} from '@/shared/ui/Tag';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useUnlocatedOrders} from '@/entities/order/model/orderQueries';
 
 export function UnlocatedOrdersBadge(): React.JSX.Element | null {
   const {t} = useTranslation();

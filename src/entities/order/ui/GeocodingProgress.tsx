@@ -1,20 +1,15 @@
 import {getErrorMessage} from '@/shared/i18n/getErrorMessage';
-import {Card} from '@/shared/ui/Card';
 import {Notice} from '@/shared/ui/Notice';
-import type {Order} from '@domain/model/order';
 import {useTranslation} from 'react-i18next';
-import {useGeocoding} from '../../model/useGeocoding';
-import {CountProgress} from '@/entities/order/ui/CountProgress';
+import {View} from 'react-native';
+import {useGeocoding} from '../model/GeocodingProvider';
+import {CountProgress} from './CountProgress';
 
-export function GeocodingProgress({
-  pendingOrders,
-}: {
-  pendingOrders: readonly Order[];
-}): React.JSX.Element {
+export function GeocodingProgress(): React.JSX.Element {
   const {t} = useTranslation();
-  const {error, retry, ...counts} = useGeocoding(pendingOrders);
+  const {error, retry, ...counts} = useGeocoding();
   return (
-    <Card className="gap-3">
+    <View className="gap-3">
       <CountProgress title={t('orders.location.progress')} {...counts} />
       {error !== null && (
         <Notice
@@ -22,6 +17,6 @@ export function GeocodingProgress({
           action={{title: t('common.retry'), onPress: retry}}
         />
       )}
-    </Card>
+    </View>
   );
 }
