@@ -6,7 +6,7 @@ import {
   type Server,
   type Socket,
 } from 'node:net';
-import {pipeline, Transform} from 'node:stream';
+import {finished, pipeline, Transform} from 'node:stream';
 import type {ClientPorts} from '../emulators/createEmulatorClient';
 import {LOOPBACK_HOST} from '../emulators/ports';
 
@@ -14,6 +14,8 @@ import {LOOPBACK_HOST} from '../emulators/ports';
 export interface NetworkProxy {
   ports: ClientPorts;
   setIsBlocked(isBlocked: boolean): void;
+  /** A new connection then stays open without a response. */
+  setIsUnresponsive(isUnresponsive: boolean): void;
   /** A callable then runs, but its connection is reset in place of the response. */
   setDropsResponses(dropsResponses: boolean): void;
   close(): void;
@@ -25,6 +27,7 @@ export async function startNetworkProxy(
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   let isBlocked = false;
+  let isUnresponsive = false;
   let dropsResponses = false;
 
   function createResponseFilter(port: number): Transform {
@@ -46,6 +49,10 @@ export async function startNetworkProxy(
         return;
       }
       sockets.add(socket);
+      if (isUnresponsive) {
+        finished(socket, () => sockets.delete(socket));
+        return;
+      }
       pipeline(
         socket,
         connect({port, host: LOOPBACK_HOST, noDelay: true}),
@@ -73,6 +80,10 @@ export async function startNetworkProxy(
       functions: await forwardPort(emulatorPorts.functions),
     },
     setIsBlocked,
+    setIsUnresponsive(value) {
+      isUnresponsive = value;
+      sockets.forEach(socket => socket.destroy());
+    },
     setDropsResponses(value) {
       dropsResponses = value;
     },

@@ -1,7 +1,8 @@
 import type {Unsubscribe} from '@/shared/platform/adapters';
 import type {QueryRegistry} from '@/shared/query/queryRegistry';
-import {onAuthStateChanged, signOut, type Auth, type User} from 'firebase/auth';
+import {signOut, type Auth} from 'firebase/auth';
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {CurrentUser} from './currentUser';
 import type {Session} from './session';
 import {watchMembership} from './watchMembership';
 
@@ -17,13 +18,15 @@ export interface SessionService {
 
 export function createSessionService(
   auth: Auth,
+  currentUser: CurrentUser,
   queries: QueryRegistry,
 ): SessionService {
   const store = createStore<Session>(() => ({status: 'loading'}));
   const signOutTasks = new Set<() => Promise<void>>();
   let stopWatchingMembership: Unsubscribe | null = null;
 
-  function handleUser(user: User | null): void {
+  function loadSession(): void {
+    const user = currentUser.store.getState();
     stopWatchingMembership?.();
     stopWatchingMembership = null;
     if (!user) {
@@ -35,16 +38,16 @@ export function createSessionService(
     if (store.getState().status !== 'signedOut') {
       store.setState({status: 'loading'}, true);
     }
-    stopWatchingMembership = watchMembership(user, queries, session =>
+    stopWatchingMembership = watchMembership(auth, user, queries, session =>
       store.setState(session, true),
     );
   }
 
-  const stopWatchingAuth = onAuthStateChanged(auth, handleUser);
+  const stopWatchingUser = currentUser.store.subscribe(loadSession);
 
   return {
     store,
-    retry: () => handleUser(auth.currentUser),
+    retry: loadSession,
 
     addSignOutTask(task) {
       signOutTasks.add(task);
@@ -57,7 +60,7 @@ export function createSessionService(
     },
 
     dispose() {
-      stopWatchingAuth();
+      stopWatchingUser();
       stopWatchingMembership?.();
     },
   };

@@ -2,17 +2,17 @@ import type {Unsubscribe} from '@/shared/platform/adapters';
 import type {QueryState} from '@/shared/query/liveQuery';
 import type {QueryRegistry} from '@/shared/query/queryRegistry';
 import type {Member} from '@domain/model/member';
-import type {User} from 'firebase/auth';
+import type {Auth} from 'firebase/auth';
 import {refreshClaims} from './refreshClaims';
-import type {Session} from './session';
+import type {Session, SessionUser} from './session';
 
 /** Reports the session of a signed-in user whenever their member or company document changes. */
 export function watchMembership(
-  firebaseUser: User,
+  auth: Auth,
+  user: SessionUser,
   queries: QueryRegistry,
   onSession: (session: Session) => void,
 ): Unsubscribe {
-  const user = {uid: firebaseUser.uid, email: firebaseUser.email ?? ''};
   const memberQuery = queries.getQuery({collection: 'members', id: user.uid});
   let stopWatchingCompany: Unsubscribe | null = null;
 
@@ -51,9 +51,9 @@ export function watchMembership(
       throw state.error;
     }
     const member = state.data?.at(0);
-    if (member?.active && !state.isFromCache) {
+    if (member?.active && !state.isFromCache && auth.currentUser) {
       // The rules need the claims, so the screens of a new role must wait for them.
-      await refreshClaims(firebaseUser, member).catch(console.warn);
+      await refreshClaims(auth.currentUser, member).catch(console.warn);
     }
     if (state.data && state === memberQuery.getState()) {
       applyMember(member);

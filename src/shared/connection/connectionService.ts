@@ -1,11 +1,10 @@
-import type {FirebaseClient} from '@/shared/api/firebaseClient';
+import type {CurrentUser} from '@/shared/auth/currentUser';
 import type {
   ConnectivityAdapter,
   Unsubscribe,
 } from '@/shared/platform/adapters';
 import {listenToQuery} from '@/shared/query/listenToQuery';
 import {debounce} from 'es-toolkit';
-import {onAuthStateChanged} from 'firebase/auth';
 import {
   disableNetwork,
   enableNetwork,
@@ -38,7 +37,8 @@ async function reconnectFirestore(firestore: Firestore): Promise<void> {
 }
 
 export function createConnectionService(
-  {auth, firestore}: FirebaseClient,
+  firestore: Firestore,
+  currentUser: CurrentUser,
   connectivity: ConnectivityAdapter,
 ): ConnectionService {
   const store = createStore<ConnectionState>(() => ({
@@ -49,7 +49,7 @@ export function createConnectionService(
     () => store.setState({isServerReachable: false}),
     UNREACHABLE_DELAY_MS,
   );
-  let stopProbe: Unsubscribe | null = null;
+  let stopProbe: Unsubscribe | null | undefined;
 
   function markReachable(): void {
     markUnreachable.cancel();
@@ -63,7 +63,7 @@ export function createConnectionService(
     store.setState({isNetworkConnected});
   });
 
-  const stopWatchingAuth = onAuthStateChanged(auth, user => {
+  const stopWatchingUser = currentUser.store.subscribe(user => {
     stopProbe?.();
     markReachable();
     // The session listens to the same document, so this probe costs no read.
@@ -84,7 +84,7 @@ export function createConnectionService(
     store,
     dispose() {
       stopWatchingNetwork();
-      stopWatchingAuth();
+      stopWatchingUser();
       stopProbe?.();
       markUnreachable.cancel();
     },

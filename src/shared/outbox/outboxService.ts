@@ -1,10 +1,10 @@
 import type {ApiClient} from '@/shared/api/apiClient';
+import type {CurrentUser} from '@/shared/auth/currentUser';
 import type {ConnectionService} from '@/shared/connection/connectionService';
 import type {DeviceAdapter} from '@/shared/platform/adapters';
 import {ApiError} from '@domain/api/errors';
 import {generateId} from '@domain/model/generateId';
 import {delay} from 'es-toolkit';
-import {onAuthStateChanged, type Auth} from 'firebase/auth';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {OutboxOperation, OutboxRequest} from './outboxOperation';
 import {createOutboxQueue, type OutboxQueue} from './outboxQueue';
@@ -15,7 +15,7 @@ import type {UserRecords, UserStorage} from './userStorage';
 const FLUSH_TIMEOUT_MS = 10_000;
 
 interface OutboxDependencies {
-  auth: Auth;
+  currentUser: CurrentUser;
   callApi: ApiClient;
   connection: ConnectionService;
   device: DeviceAdapter;
@@ -50,7 +50,7 @@ interface UserOutbox {
 }
 
 export function createOutboxService({
-  auth,
+  currentUser,
   callApi,
   connection,
   device,
@@ -97,15 +97,17 @@ export function createOutboxService({
     void sender.sendDueOperations();
   }
 
-  const stopWatchingAuth = onAuthStateChanged(auth, user => {
+  const stopWatchingUser = currentUser.store.subscribe(user => {
     userOutbox?.close();
-    userOutbox = user && openUserOutbox(user.uid);
+    userOutbox = user ? openUserOutbox(user.uid) : null;
   });
 
   return {
     store,
     enqueue: request =>
-      updateQueue(auth.currentUser?.uid, queue => queue.add([request], {})),
+      updateQueue(currentUser.store.getState()?.uid, queue =>
+        queue.add([request], {}),
+      ),
     enqueueWithRecords: (ownerUid, requests, records) =>
       updateQueue(ownerUid, queue => queue.add(requests, records)),
     discard: operation =>
@@ -116,7 +118,7 @@ export function createOutboxService({
         delay(FLUSH_TIMEOUT_MS),
       ]),
     dispose() {
-      stopWatchingAuth();
+      stopWatchingUser();
       userOutbox?.close();
       userOutbox = null;
     },

@@ -1,9 +1,10 @@
-import type {FirebaseClient} from '@/shared/api/firebaseClient';
+import type {CurrentUser} from '@/shared/auth/currentUser';
 import type {KeyValueStorage} from '@/shared/platform/adapters';
 import type {
   CollectionName,
   DocumentsByCollection,
 } from '@domain/model/collections';
+import type {Firestore} from 'firebase/firestore';
 import {createLiveQuery, type LiveQuery} from './liveQuery';
 import {createQueryCache} from './queryCache';
 import type {QueryDescriptor} from './queryDescriptor';
@@ -18,7 +19,8 @@ export interface QueryRegistry {
 }
 
 export function createQueryRegistry(
-  {auth, firestore}: FirebaseClient,
+  firestore: Firestore,
+  currentUser: CurrentUser,
   storage: KeyValueStorage,
 ): QueryRegistry {
   const cache = createQueryCache(storage);
@@ -26,7 +28,7 @@ export function createQueryRegistry(
 
   return {
     getQuery<TName extends CollectionName>(descriptor: QueryDescriptor<TName>) {
-      const key = `${auth.currentUser?.uid}/${JSON.stringify(descriptor)}`;
+      const key = `${currentUser.store.getState()?.uid}/${JSON.stringify(descriptor)}`;
       const liveQuery =
         queriesByKey.get(key) ??
         createLiveQuery(firestore, descriptor, cache, key);

@@ -1,5 +1,6 @@
 import {createApiClient, type ApiClient} from '@/shared/api/apiClient';
 import type {FirebaseClient} from '@/shared/api/firebaseClient';
+import {createCurrentUser, type CurrentUser} from '@/shared/auth/currentUser';
 import {
   createSessionService,
   type SessionService,
@@ -47,6 +48,7 @@ export interface AppEnvironment {
 /** The app's state and clients. They run without React, and no module holds one as a singleton. */
 export interface Services extends AppEnvironment {
   callApi: ApiClient;
+  currentUser: CurrentUser;
   queries: QueryRegistry;
   session: SessionService;
   connection: ConnectionService;
@@ -61,9 +63,22 @@ export interface Services extends AppEnvironment {
 export function createServices(environment: AppEnvironment): Services {
   const {firebase, platform, phone} = environment;
   const callApi = createApiClient(firebase.functions);
-  const queries = createQueryRegistry(firebase, platform.storage);
-  const session = createSessionService(firebase.auth, queries);
-  const connection = createConnectionService(firebase, platform.connectivity);
+  // A browser's storage can outlive its sign-in, so only a phone remembers the user.
+  const currentUser = createCurrentUser(
+    firebase.auth,
+    phone && platform.storage,
+  );
+  const queries = createQueryRegistry(
+    firebase.firestore,
+    currentUser,
+    platform.storage,
+  );
+  const session = createSessionService(firebase.auth, currentUser, queries);
+  const connection = createConnectionService(
+    firebase.firestore,
+    currentUser,
+    platform.connectivity,
+  );
   const preferences = createPreferencesService(platform.storage);
   const loadCodec = phone
     ? createEncryptingCodecLoader(phone.secureStorage)
@@ -72,7 +87,7 @@ export function createServices(environment: AppEnvironment): Services {
     createUserStorage(platform.storage, loadCodec, uid),
   );
   const outbox = createOutboxService({
-    auth: firebase.auth,
+    currentUser,
     callApi,
     connection,
     device: platform.device,
@@ -82,6 +97,7 @@ export function createServices(environment: AppEnvironment): Services {
   return {
     ...environment,
     callApi,
+    currentUser,
     queries,
     session,
     connection,
@@ -94,6 +110,7 @@ export function createServices(environment: AppEnvironment): Services {
       outbox.dispose();
       connection.dispose();
       session.dispose();
+      currentUser.dispose();
     },
   };
 }

@@ -3,7 +3,6 @@ import {waitForState} from '@/shared/lib/waitForState';
 import type {ClockAdapter} from '@/shared/platform/phoneAdapters';
 import type {Services} from '@/shared/services/createServices';
 import {isEqual} from 'es-toolkit';
-import {onAuthStateChanged} from 'firebase/auth';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {createDraftStorage} from './draftStorage';
 import {INITIAL_RECORDING_STATE, type RecordingState} from './recordingState';
@@ -20,7 +19,7 @@ export function createRecordingService(
   clock: ClockAdapter,
   canUploadPoints: () => boolean,
 ): RecordingService {
-  const {firebase, session, connection} = services;
+  const {currentUser, session, connection} = services;
   const store = createStore<RecordingState>(() => INITIAL_RECORDING_STATE);
   let currentRecorder: TripRecorder | null = null;
 
@@ -42,8 +41,8 @@ export function createRecordingService(
     return recorder;
   }
 
-  const stopWatchingAuth = onAuthStateChanged(firebase.auth, user => {
-    currentRecorder = user && createUserRecorder(user.uid);
+  const stopWatchingUser = currentUser.store.subscribe(user => {
+    currentRecorder = user ? createUserRecorder(user.uid) : null;
     store.setState({...INITIAL_RECORDING_STATE, isRestored: !user});
   });
 
@@ -55,7 +54,7 @@ export function createRecordingService(
     addFix: async fix => currentRecorder?.addFix(fix),
     handleTick: async () => currentRecorder?.handleTick(),
     dispose() {
-      stopWatchingAuth();
+      stopWatchingUser();
       currentRecorder = null;
     },
   };
