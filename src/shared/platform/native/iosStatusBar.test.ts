@@ -44,6 +44,12 @@ it('replaces the notification when the trip stops', async () => {
   ]);
 });
 
+it('posts the notification again after a tap has removed it', async () => {
+  await statusBar.handlePress('status');
+
+  expect(listDisplayedNotifications()).toHaveLength(2);
+});
+
 it('removes the notification', async () => {
   await statusBar.setStatus(null);
 

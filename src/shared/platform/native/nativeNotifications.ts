@@ -20,6 +20,7 @@ export interface NativeStatusBar extends Pick<
   NotificationsAdapter,
   'setStatus'
 > {
+  handlePress?(notificationId: string | undefined): Promise<void>;
   handleDismissal?(notificationId: string | undefined): Promise<void>;
 }
 
@@ -54,7 +55,7 @@ export function createNativeNotifications(
     cancelMessage: id => notifee.cancelNotification(id),
 
     subscribeToActions(listener) {
-      async function handlePress(
+      async function reportAction(
         pressActionId: string | undefined,
       ): Promise<void> {
         const actionId = NOTIFICATION_ACTION_IDS.find(
@@ -67,7 +68,9 @@ export function createNativeNotifications(
 
       async function handleEvent({type, detail}: Event): Promise<void> {
         if (type === EventType.ACTION_PRESS) {
-          await handlePress(detail.pressAction?.id);
+          await reportAction(detail.pressAction?.id);
+        } else if (type === EventType.PRESS) {
+          await statusBar.handlePress?.(detail.notification?.id);
         } else if (type === EventType.DISMISSED) {
           await statusBar.handleDismissal?.(detail.notification?.id);
         }
@@ -77,7 +80,7 @@ export function createNativeNotifications(
       notifee
         .getInitialNotification()
         .then(initialNotification =>
-          handlePress(initialNotification?.pressAction?.id),
+          reportAction(initialNotification?.pressAction?.id),
         )
         .catch(console.warn);
       notifee.onBackgroundEvent(handleEvent);
