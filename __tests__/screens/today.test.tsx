@@ -153,6 +153,35 @@ it('pauses sharing from the header', async () => {
   expect(await app.findByText('Sharing paused')).toBeOnTheScreen();
 });
 
+describe('without the location permission', () => {
+  let permissions;
+
+  beforeEach(async () => {
+    permissions = app.device.phone.permissions.store;
+    permissions.setState({location: 'denied', areNotificationsEnabled: false});
+    await app.press('Turn on location');
+  });
+
+  it('shares once the driver allows it', async () => {
+    expect(await app.findByText('Sharing location')).toBeOnTheScreen();
+  });
+
+  it('also asks for notifications', () =>
+    waitUntil(() =>
+      expect(permissions.getState().areNotificationsEnabled).toBe(true),
+    ));
+});
+
+it('shows one notice when location is switched off during a trip', async () => {
+  await app.press('Start trip');
+  await app.findByRole('button', {name: 'Stop trip'});
+
+  app.device.phone.permissions.store.setState({isLocationEnabled: false});
+
+  await app.findByText(/no distance is recorded/);
+  expect(app.queryByRole('button', {name: 'Turn on location'})).toBeNull();
+});
+
 it("keeps yesterday's open route available", async () => {
   await savePublishedRoute(driver, {
     orders: [{label: 'Bakery'}],

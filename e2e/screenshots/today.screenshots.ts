@@ -1,5 +1,6 @@
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {addDays, toEpochMs, toKstDate} from '@domain/time/kst';
+import {captureConnectionStates} from '../support/captureConnectionStates';
 import {getDevPanel} from '../support/devPanel';
 import {expect, test} from '../support/fixtures';
 import {saveRoutesInProgress} from '../support/saveRoutesInProgress';
@@ -66,12 +67,18 @@ test('today offline and finished', async ({openApp}) => {
 
   await devPanel.setSetting('Airplane mode');
   await pressButton(page, '배송 완료');
-  await captureState(page, 'today-offline');
+  await captureState(page, 'today-unsent-result');
 
   await pressButton(page, '오늘 업무 마치기');
   await pressButton(page, '마치기');
   await expect(page.getByText('업무를 마쳤습니다')).toBeHidden();
   await captureState(page, 'today-finished');
+});
+
+test('today without a connection', async ({openApp}) => {
+  const {page} = await openToday(openApp);
+  await expect(page.getByTestId('map-loading')).toBeHidden();
+  await captureConnectionStates(page, 'today');
 });
 
 test('today without a route', async ({openApp}) => {

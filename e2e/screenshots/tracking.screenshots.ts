@@ -1,5 +1,9 @@
 import {buildTrip} from '@dev/fixtures/builders';
-import {readStoredDocuments, saveDocuments} from '@tests/support/database';
+import {
+  readStoredDocuments,
+  saveDocuments,
+  updateStoredDocument,
+} from '@tests/support/database';
 import {getDevPanel} from '../support/devPanel';
 import {expect, test} from '../support/fixtures';
 import {
@@ -49,6 +53,29 @@ test('trip recording', async ({openApp}) => {
 
   await getButton('운행 종료').click();
   await captureVariants(page, 'trip-summary', driver);
+});
+
+test('trip without a vehicle or consent', async ({openApp}) => {
+  const {driver, vehicles, page, getButton} = await openDriverPhone(openApp);
+  await saveDocuments(
+    'vehicles',
+    vehicles.map(vehicle => ({...vehicle, deleted: true})),
+  );
+  await expect(page.getByText(vehicles[0].plate)).toBeHidden();
+  await getButton('운행 시작').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureState(page, 'trip-no-vehicle-sheet');
+  await getButton('닫기').click();
+
+  await updateStoredDocument('members', driver.id, {
+    locationConsent: {isGranted: false, decidedAt: Date.now()},
+  });
+  await getButton('위치 공유 안 함').click();
+  await expect(page.getByText(/동의하지 않아/)).toBeVisible();
+  await captureState(page, 'today-no-consent-sheet');
+  await getButton('닫기').click();
+  await getButton('운행 시작').click();
+  await captureState(page, 'trip-consent-sheet');
 });
 
 test('trip on another phone', async ({openApp}) => {

@@ -64,7 +64,7 @@ export function createTracking(
     canUploadPoints,
   );
   const location = createLocationWatcher(phone, permissions, recorder.addFix);
-  const controls = createTripControls(services, phone, recorder, permissions);
+  const controls = createTripControls(services, recorder, permissions);
   const driverRoutes = createDriverRoutes(services);
   const sharing = createLocationSharing({
     services,

@@ -8,6 +8,13 @@ export function useRecording(): Recording | null {
   return useStore(useTracking().recordingStore, state => state.recording);
 }
 
+export function useIsRecording(): boolean {
+  return useStore(
+    useTracking().recordingStore,
+    state => state.recording !== null,
+  );
+}
+
 export function useLatestFix(): GpsFix | null {
   return useStore(useTracking().location.store, state => state.latestFix);
 }

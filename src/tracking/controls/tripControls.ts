@@ -1,5 +1,4 @@
 import {waitForState} from '@/shared/lib/waitForState';
-import type {PhoneAdapters} from '@/shared/platform/phoneAdapters';
 import type {Services} from '@/shared/services/createServices';
 import type {Trip} from '@domain/model/trip';
 import type {Vehicle} from '@domain/model/vehicle';
@@ -19,7 +18,7 @@ import {
 } from './startQueries';
 
 /** What Start or Stop needs to ask or show. The app displays it as a sheet over any screen. */
-export type TripPrompt =
+type TripPrompt =
   | {type: 'consent'}
   | {type: 'vehicle'}
   | {type: 'permission'; issue: RecordingIssue; vehicle: Vehicle}
@@ -43,7 +42,6 @@ export interface TripControls {
 
 export function createTripControls(
   services: Services,
-  phone: PhoneAdapters,
   recorder: RecordingService,
   permissions: PermissionService,
 ): TripControls {
@@ -57,17 +55,13 @@ export function createTripControls(
     vehicle: Vehicle,
     acceptsForegroundOnly = false,
   ): Promise<void> {
-    const states = await permissions.refresh();
-    const issue = findRecordingIssue(states);
+    const issue = findRecordingIssue(await permissions.refresh());
     if (issue && !(issue === 'backgroundDenied' && acceptsForegroundOnly)) {
       return setPrompt({type: 'permission', issue, vehicle});
     }
     await recorder.startTrip(vehicle);
     setPrompt(null);
-    if (!states.areNotificationsEnabled) {
-      await phone.permissions.requestPermission('notifications');
-      await permissions.refresh();
-    }
+    await permissions.requestNotifications();
   }
 
   return {

@@ -32,6 +32,8 @@ export interface PermissionService {
   refresh(): Promise<PermissionStates>;
   /** Shows the system's prompt, or opens the settings page if the system has none to show. */
   resolveIssue(issue: PermissionIssue): Promise<void>;
+  /** Shows the system's prompt if it has one. It never opens the settings. */
+  requestNotifications(): Promise<void>;
   dispose(): void;
 }
 
@@ -66,6 +68,12 @@ export function createPermissionService({
       await refresh();
     },
 
+    async requestNotifications() {
+      if (!store.getState().states?.areNotificationsEnabled) {
+        await permissions.requestPermission('notifications');
+        await refresh();
+      }
+    },
     // The system reports no change, but the user has to leave the app to make one.
     dispose: appState.subscribe(() => refresh().catch(console.warn)),
   };

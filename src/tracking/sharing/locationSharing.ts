@@ -12,7 +12,7 @@ import {
 
 const FLUSH_TIMEOUT_MS = 10 * MS_PER_SECOND;
 
-export interface SharingState {
+interface SharingState {
   status: SharingStatus;
   isSharing: boolean;
   isPaused: boolean;
@@ -71,9 +71,8 @@ export function createLocationSharing(
     });
     return () => {
       removeSignOutTask();
-      memberSharing?.dispose();
+      stopSharing();
       memberSharing = null;
-      setStatus('offDuty');
     };
   });
 

@@ -28,7 +28,7 @@ export function watchRouteNotifications(
       id: `route-${serviceDate}`,
       title: t(`today.notification.${type}`),
       body: t('today.notification.body', {date, count: stopCount}),
-      channelName: t('today.notification.channel'),
+      channelName: t('tracking.channels.messages'),
     });
   }
 

@@ -1,3 +1,4 @@
+import {useAsyncAction} from '@/shared/lib/useAsyncAction';
 import {findLocationIssue} from '@/tracking/permissions/permissionIssues';
 import {useTracking} from '@/tracking/TrackingContext';
 import {usePermissions} from '@/tracking/useTrackingState';
@@ -17,9 +18,18 @@ export function useSharingIndicator(): SharingIndicator {
   const status = useStore(tracking.sharing.store, state => state.status);
   const permissions = usePermissions();
   const issue = permissions && findLocationIssue(permissions);
+  const {run: enableLocation} = useAsyncAction(async () => {
+    if (issue) {
+      await tracking.permissions.resolveIssue(issue);
+    }
+    // A driver who records no trip is asked nowhere else, and would miss route changes.
+    if (!findLocationIssue(await tracking.permissions.refresh())) {
+      await tracking.permissions.requestNotifications();
+    }
+  });
 
   return {
     status: status === 'sharing' && issue ? 'noPermission' : status,
-    enableLocation: () => issue && tracking.permissions.resolveIssue(issue),
+    enableLocation,
   };
 }

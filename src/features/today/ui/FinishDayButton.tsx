@@ -4,7 +4,7 @@ import {useServices} from '@/shared/services/ServicesContext';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {DrawerItem} from '@/shared/ui/DrawerItem';
 import {Notice} from '@/shared/ui/Notice';
-import {useRecording} from '@/tracking/useTrackingState';
+import {useIsRecording} from '@/tracking/useTrackingState';
 import {countPendingStops} from '@domain/deliveries/progress';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
 import Moon from 'lucide-react-native/icons/moon';
@@ -21,7 +21,7 @@ function FinishDaySheet({
 }: FinishDayProps & {onClose(): void}): React.JSX.Element {
   const {t} = useTranslation();
   const services = useServices();
-  const isRecording = useRecording() !== null;
+  const isRecording = useIsRecording();
 
   async function finishDay(): Promise<void> {
     await Promise.all(

@@ -11,6 +11,7 @@ import type {Position} from '@domain/geo/position';
 import {clamp} from 'es-toolkit';
 import {useMemo, type PropsWithChildren} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 /** What the header, the progress, the next stop and the trip bar need. The map takes the rest. */
 const RESERVED_HEIGHT = 560;
@@ -25,6 +26,16 @@ interface RouteMapProps extends PropsWithChildren {
 
 function buildOwnMarker({lat, lng}: Position): MapMarker {
   return {id: 'ownPosition', kind: 'ownPosition', position: {lat, lng}};
+}
+
+function useMapHeight(): number {
+  const {height, fontScale} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
+  return clamp(
+    height - top - bottom - RESERVED_HEIGHT * fontScale,
+    MIN_MAP_HEIGHT,
+    MAX_MAP_HEIGHT,
+  );
 }
 
 /** It reads the position itself, so that a new fix does not render the stop list. */
@@ -44,11 +55,7 @@ export function RouteMap({
     () => buildRouteScene([{route, color}], labeledStopId),
     [route, color, labeledStopId],
   );
-  const height = clamp(
-    useWindowDimensions().height - RESERVED_HEIGHT,
-    MIN_MAP_HEIGHT,
-    MAX_MAP_HEIGHT,
-  );
+  const height = useMapHeight();
 
   return (
     <View style={fullScreen.isOpen ? {flex: 1} : {height}}>

@@ -10,7 +10,7 @@ import {outbox} from './outbox';
 import {privacy} from './privacy';
 import {reports, reportsErrors} from './reports';
 import {settings} from './settings';
-import {today, todayErrors} from './today';
+import {today} from './today';
 import {tracking} from './tracking';
 import {tripLog, tripLogErrors, tripLogValidation} from './tripLog';
 import {vehicles, vehiclesErrors} from './vehicles';
@@ -41,7 +41,6 @@ export const en = {
     ...membersErrors,
     ...ordersErrors,
     ...reportsErrors,
-    ...todayErrors,
     ...tripLogErrors,
     ...vehiclesErrors,
   },

@@ -98,12 +98,9 @@ export const today = {
     openPrivacy: 'Location privacy',
   },
   notification: {
-    channel: 'Routes',
     routePublished: 'You have a new route',
     routeChanged: 'Your route has changed',
     body_one: '{{date}} · {{count}} stop to deliver',
     body_other: '{{date}} · {{count}} stops to deliver',
   },
 };
-
-export const todayErrors = {};

@@ -98,12 +98,9 @@ export const today = {
     openPrivacy: '위치 정보 설정',
   },
   notification: {
-    channel: '배차 알림',
     routePublished: '새 배송 경로가 도착했습니다',
     routeChanged: '배송 경로가 변경되었습니다',
     body_one: '{{date}} · 남은 배송지 {{count}}곳',
     body_other: '{{date}} · 남은 배송지 {{count}}곳',
   },
 };
-
-export const todayErrors = {};
