@@ -124,13 +124,11 @@ describe('planRoutes', () => {
   it('has no self-crossing with biases between arbitrary orders', async () => {
     await assertProperty(generateRequests({}), request => {
       const keys = request.orders.map(getLocationKey);
-      const pairBiases = keys
-        .slice(1)
-        .map((secondKey, index) => ({
-          firstKey: keys[index],
-          secondKey,
-          biasKm: 0.5,
-        }));
+      const pairBiases = keys.slice(1).map((secondKey, index) => ({
+        firstKey: keys[index],
+        secondKey,
+        biasKm: 0.5,
+      }));
 
       expect(findCrossingPaths({...request, pairBiases})).toEqual([]);
     });
