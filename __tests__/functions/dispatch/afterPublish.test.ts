@@ -1,6 +1,8 @@
+import {buildOperationFields} from '@dev/fixtures/buildOperationFields';
 import {readSentPushMessages} from '@dev/functions/fakePushSender';
 import {readStoredDocument} from '@tests/support/database';
 import {createDraftBoard} from '@tests/support/testBoard';
+import {createTestClient} from '@tests/support/testClient';
 
 let board, orders, drivers;
 
@@ -172,5 +174,21 @@ it('keeps a stop whose result is undone before Publish', async () => {
   expect(await publishAndReadLabels()).toEqual([
     ['E1', 'E2'],
     ['W1', 'W2'],
+  ]);
+});
+
+it('gives the stops that Finish day returned to another driver', async () => {
+  await board.reportResult(orders.W1);
+  const {callApi} = await createTestClient(drivers[1]);
+  await callApi('finishDay', {
+    ...buildOperationFields(drivers[1]),
+    serviceDate: board.serviceDate,
+  });
+
+  await board.call('runAutoDispatch');
+
+  expect(await publishAndReadLabels()).toEqual([
+    ['E1', 'E2', 'E3', 'W2'],
+    ['W1'],
   ]);
 });

@@ -1,5 +1,6 @@
 import {readSentPushMessages} from '@dev/functions/fakePushSender';
 import {addDays} from '@domain/time/kst';
+import {getCollection} from '@functions/database/database';
 import {
   readStoredDocument,
   updateStoredDocument,
@@ -96,6 +97,14 @@ describe('an out-of-date draft', () => {
     await expect(board.call('publishDraft')).rejects.toMatchObject({
       errorCode: 'driverDeactivated',
       params: {name: '박서준'},
+    });
+  });
+
+  it('is refused after a driver has deleted their account', async () => {
+    await getCollection('members').doc(drivers[1].id).delete();
+
+    await expect(board.call('publishDraft')).rejects.toMatchObject({
+      errorCode: 'driverDeleted',
     });
   });
 

@@ -18,6 +18,17 @@ export function writeDay(transaction: Transaction, day: DispatchDay): void {
   transaction.set(getCollection('dispatchDays').doc(day.id), day);
 }
 
+export function writeDriverWorking(
+  transaction: Transaction,
+  day: DispatchDay,
+  {driverId, isWorking}: {driverId: string; isWorking: boolean},
+): void {
+  writeDay(transaction, {
+    ...day,
+    isWorkingByMemberId: {...day.isWorkingByMemberId, [driverId]: isWorking},
+  });
+}
+
 export function assertVersion(
   {version, lastPublication}: DispatchDay,
   expectedVersion: number,

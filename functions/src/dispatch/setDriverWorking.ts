@@ -1,7 +1,7 @@
 import type {Handler} from '../callable/handler';
 import {getCollection, runTransaction} from '../database/database';
 import {readCompanyDocument} from '../database/readCompanyDocument';
-import {readDay, writeDay} from './dispatchDay';
+import {readDay, writeDriverWorking} from './dispatchDay';
 
 export const setDriverWorking: Handler<'setDriverWorking'> = async (
   {serviceDate, driverId, isWorking},
@@ -10,9 +10,6 @@ export const setDriverWorking: Handler<'setDriverWorking'> = async (
   await readCompanyDocument(getCollection('members').doc(driverId), companyId);
   await runTransaction(async transaction => {
     const day = await readDay(companyId, serviceDate, transaction);
-    writeDay(transaction, {
-      ...day,
-      isWorkingByMemberId: {...day.isWorkingByMemberId, [driverId]: isWorking},
-    });
+    writeDriverWorking(transaction, day, {driverId, isWorking});
   });
 };

@@ -74,12 +74,13 @@ function buildDriverColumn(
   const driver = data.members.find(({id}) => id === driverId) ?? null;
   const vehicle = data.vehicles.find(({id}) => id === driver?.defaultVehicleId);
   const isOffDuty = !driver || !isWorking(driver, data.day);
+  const routeStatus = route && getRouteStatus(route, data);
   return {
     driverId,
     driver,
     plate: vehicle?.plate ?? null,
     route,
-    status: isOffDuty ? 'offDuty' : route && getRouteStatus(route, data),
+    status: isOffDuty && routeStatus !== 'done' ? 'offDuty' : routeStatus,
     stops: route?.stops.map(convertRouteStop) ?? [],
   };
 }
