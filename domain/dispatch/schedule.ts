@@ -26,7 +26,7 @@ export interface ScheduleStart {
   departureAt: EpochMs;
 }
 
-export interface Arrival {
+interface Arrival {
   /** The start of service, after any wait for `windowStart`. */
   eta: EpochMs;
   /** The time by which `eta` exceeds `windowEnd`, or 0. */

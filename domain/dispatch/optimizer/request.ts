@@ -4,7 +4,7 @@ import type {EpochMs} from '../../time/units';
 import type {PairBias} from '../learning/pairBias';
 import type {Visit} from '../schedule';
 
-export interface PlanDriver {
+interface PlanDriver {
   startPosition: Position;
   /** The driver leaves `startPosition` at this time if it is later than `departureAt`. */
   availableAt?: EpochMs;

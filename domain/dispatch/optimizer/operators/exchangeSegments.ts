@@ -52,6 +52,7 @@ export const exchangeSegments: LocalMove = (
     other.legCosts[otherFirst - 1] -
     other.legCosts[otherLast] +
     objective.getResizeCost(route, addedCount) +
+    // `-addedCount` can be -0, which V8 cannot hold as an integer.
     objective.getResizeCost(other, 0 - addedCount);
   if (cost >= maxCost) {
     return false;

@@ -19,6 +19,7 @@ export const exchangeTails: LocalMove = (search, node, neighbor, maxCost) => {
     route.legCosts[first - 1] -
     other.legCosts[otherFirst - 1] +
     objective.getResizeCost(route, addedCount) +
+    // `-addedCount` can be -0, which V8 cannot hold as an integer.
     objective.getResizeCost(other, 0 - addedCount);
   if (cost >= maxCost) {
     return false;

@@ -36,7 +36,7 @@ function scanRoute(search: Search, routeIndex: number): boolean {
         getPoint(last),
         getPoint(last + 1),
       );
-      if (isCrossing && reverseUnlessLater(search, routeIndex, first, last)) {
+      if (isCrossing && tryReversal(search, routeIndex, first, last)) {
         hasChanged = true;
       }
     }
@@ -44,7 +44,8 @@ function scanRoute(search: Search, routeIndex: number): boolean {
   return hasChanged;
 }
 
-function reverseUnlessLater(
+/** Reverses the stops from `first` to `last` unless that adds lateness. Returns whether it did. */
+function tryReversal(
   {solution}: Search,
   routeIndex: number,
   first: number,

@@ -6,7 +6,7 @@ import {SearchRoute} from './searchRoute';
 
 /**
  * The current routes. An operator leaves them unchanged and writes a draft of each route that it
- * changes; the search then commits or discards the drafts together.
+ * changes; the search then commits or discards the drafts together. They are not the board's draft.
  */
 export class Solution {
   readonly routes: SearchRoute[];
@@ -33,13 +33,6 @@ export class Solution {
 
   getRouteOf(node: number): SearchRoute {
     return this.routes[this.routeIndexes[node]];
-  }
-
-  /** Returns the draft of a route if it has one, else the route. */
-  getLatest(routeIndex: number): SearchRoute {
-    return this.draftedRoutes.has(routeIndex)
-      ? this.drafts[routeIndex]
-      : this.routes[routeIndex];
   }
 
   /** Returns a draft with the first `stopCount` stops of `route`. The caller appends the rest and closes it. */
