@@ -42,11 +42,7 @@ const phoneNumberField = createNullableTextField(MAX_TEXT_LENGTHS.phoneNumber)
     test: value => !value || findDialableNumber(value) !== null,
   });
 
-/** A browser's time input reports a cleared value as empty text. */
-const optionalTimeField = timeField
-  .transform(value => value || null)
-  .notRequired()
-  .defined();
+const optionalTimeField = timeField.notRequired().defined();
 
 const deliveryDetailsSchema = object({
   label: createTextField(MAX_TEXT_LENGTHS.label),
