@@ -161,6 +161,13 @@ describe('with a draft', () => {
     expect(await app.findByText('박서준 · stop 1')).toBeOnTheScreen();
   });
 
+  it("opens a stop's order", async () => {
+    await app.press(/E1/);
+    await app.press('Order details');
+
+    expect(await app.findByText('Timeline')).toBeOnTheScreen();
+  });
+
   it('discards the draft after a confirmation', async () => {
     await app.press('Discard draft');
     await app.press('Discard');
@@ -177,6 +184,14 @@ describe('with a draft', () => {
     expect(
       await app.findByText(/“E2” was edited after this draft/),
     ).toBeOnTheScreen();
+  });
+
+  it('disables Publish while the draft is out of date', async () => {
+    await updateStoredDocument('orders', board.orders.E2.id, {deleted: true});
+
+    await waitFor(() =>
+      expect(app.getByRole('button', {name: 'Publish'})).toBeDisabled(),
+    );
   });
 
   it('warns of an order that became ready after the draft was made', async () => {

@@ -6,6 +6,7 @@ import {MS_PER_HOUR} from '@domain/time/units';
 import {buildOrderWorkbook} from '@tests/support/buildOrderWorkbook';
 import {saveDocuments, updateStoredDocument} from '@tests/support/database';
 import {createTestCompany} from '@tests/support/testCompany';
+import {captureConnectionStates} from '../support/captureConnectionStates';
 import {expect, test} from '../support/fixtures';
 import {captureState, captureVariants} from '../support/screenshots';
 
@@ -92,17 +93,7 @@ test('order list', async ({openApp}) => {
   await captureState(page, 'orders-no-match');
   await pressButton(page, '검색 닫기');
 
-  await page.route('**/Listen/**', () => undefined);
-  await pressButton(page, '다음 날');
-  await captureState(page, 'orders-loading');
-  await pressButton(page, '이전 날');
-
-  await page.context().setOffline(true);
-  await expect(page.getByText(/^오프라인/)).toBeVisible();
-  await captureState(page, 'orders-offline');
-  await pressButton(page, '다음 날');
-  await expect(page.getByText('불러오지 못했습니다')).toBeVisible();
-  await captureState(page, 'orders-error');
+  await captureConnectionStates(page, 'orders');
 });
 
 test('orders that need a location', async ({openApp}) => {
@@ -118,6 +109,9 @@ test('orders that need a location', async ({openApp}) => {
   await pressButton(page, '다시 찾기');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureState(page, 'order-address-sheet-error');
+  await pressButton(page, '닫기');
+
+  await captureConnectionStates(page, 'order-locations');
 });
 
 test('order detail', async ({openApp}) => {
@@ -131,6 +125,9 @@ test('order detail', async ({openApp}) => {
   await pressButton(page, '취소');
   await pressButton(page, '주문 삭제');
   await captureState(page, 'order-delete-sheet');
+  await pressButton(page, '취소');
+
+  await captureConnectionStates(page, 'order-detail');
 });
 
 test('order form', async ({openApp}) => {

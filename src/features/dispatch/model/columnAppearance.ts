@@ -19,14 +19,21 @@ export function getColumnColor(colors: Palette, {driver}: BoardColumn): string {
   return driver ? getRouteColor(driver.colorIndex) : colors.neutralSolid;
 }
 
+export function formatColumnCount(
+  t: TFunction,
+  {driverId, stops}: BoardColumn,
+): string {
+  return t(driverId ? 'dispatch.stopCount' : 'dispatch.orderCount', {
+    count: stops.length,
+  });
+}
+
 /** Returns the stop count, the distance and the time at which the last stop is done. */
 export function formatColumnFigures(t: TFunction, column: BoardColumn): string {
-  const {route, stops, driverId} = column;
+  const {route, stops} = column;
   const lastEta = stops.filter(isPending).at(-1)?.eta;
   const figures = compact([
-    t(driverId ? 'dispatch.stopCount' : 'dispatch.orderCount', {
-      count: stops.length,
-    }),
+    formatColumnCount(t, column),
     route && formatKm(route.totalKm),
     route &&
       lastEta &&

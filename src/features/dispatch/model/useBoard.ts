@@ -21,6 +21,7 @@ export interface BoardModel
   overdueCount: number;
   canAutoDispatch: boolean;
   openOrders(): void;
+  openOrder(orderId: string): void;
   openOrderImport(): void;
   openExcludedOrders(): void;
   openMembers(): void;
@@ -70,6 +71,10 @@ export function useBoard(storedData: BoardData): BoardModel {
       summary.workingCount > 0 &&
       (summary.readyCount > 0 || summary.hasDraft),
     openOrders: () => openScreen('Orders', {}),
+    openOrder(orderId) {
+      selection.closeSheet();
+      openScreen('OrderDetail', {orderId});
+    },
     openOrderImport: () => openScreen('OrderImport', {date}),
     openExcludedOrders: () =>
       openScreen('Orders', {date, status: 'needs_location'}),

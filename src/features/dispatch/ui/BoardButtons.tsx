@@ -17,7 +17,7 @@ export function AutoDispatchButton({
     <Button
       title={t('dispatch.autoDispatch')}
       icon={RefreshCw}
-      variant={board.hasDraft ? 'secondary' : 'primary'}
+      variant={board.hasDraft && !board.conflict ? 'secondary' : 'primary'}
       isLoading={isLoading}
       isDisabled={!isLoading && (board.isDisabled || !board.canAutoDispatch)}
       onPress={() => board.runAction('runAutoDispatch')}
@@ -40,7 +40,7 @@ export function PrimaryButton({
         icon={Send}
         className={className}
         isLoading={isLoading}
-        isDisabled={!isLoading && board.isDisabled}
+        isDisabled={!isLoading && (board.isDisabled || board.conflict !== null)}
         onPress={() => board.runAction('publishDraft')}
       />
     );

@@ -5,7 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {BoardProps} from '../model/useBoard';
 
-export const BANNER_CLASS_NAME = 'rounded-none px-4 lg:px-6';
+export const BANNER_CLASS_NAME =
+  'rounded-none border-b border-outline px-4 lg:px-6';
 
 export function GeocodingBanner({board}: BoardProps): React.JSX.Element | null {
   return board.geocodingCount === 0 ? null : (

@@ -6,7 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import type {BoardColumn} from '../../model/boardColumn';
 import {useIsDropTarget} from '../../model/drag/dragController';
-import {formatColumnFigures, getColumnName} from '../../model/columnAppearance';
+import {
+  formatColumnCount,
+  formatColumnFigures,
+  getColumnName,
+} from '../../model/columnAppearance';
 import type {BoardProps} from '../../model/useBoard';
 import {ColumnAvatar} from './ColumnAvatar';
 import {ColumnScroller} from './ColumnScroller';
@@ -24,11 +28,11 @@ const TAB_PADDING_PX = 10;
 /** The mean width of a character in a tab's figures, which set the width of every tab. */
 const CHARACTER_WIDTH_PX = 6.6;
 
-function formatTabFigures(t: TFunction, {stops, route}: BoardColumn): string {
-  const stopCount = t('dispatch.stopCount', {count: stops.length});
-  return route
-    ? `${stopCount} · ${formatInteger(route.totalKm)} km`
-    : stopCount;
+function formatTabFigures(t: TFunction, column: BoardColumn): string {
+  const countText = formatColumnCount(t, column);
+  return column.route
+    ? `${countText} · ${formatInteger(column.route.totalKm)} km`
+    : countText;
 }
 
 function ColumnTab({

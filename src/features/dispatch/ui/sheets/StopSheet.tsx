@@ -30,7 +30,7 @@ interface StopSheetProps extends BoardProps {
   stop: BoardStop;
 }
 
-function StopDetails({column, stop}: StopSheetProps): React.JSX.Element {
+function StopDetails({board, column, stop}: StopSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const name = getColumnName(t, column);
   const {seq, eta} = stop;
@@ -56,6 +56,10 @@ function StopDetails({column, stop}: StopSheetProps): React.JSX.Element {
       {timeWindow !== null && (
         <ListRow title={t('dispatch.stop.window')} value={timeWindow} />
       )}
+      <ListRow
+        title={t('orders.detail.title')}
+        onPress={() => board.openOrder(stop.orderId)}
+      />
     </ListGroup>
   );
 }
