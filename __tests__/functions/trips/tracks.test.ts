@@ -1,3 +1,4 @@
+import {buildOperationFields} from '@dev/fixtures/buildOperationFields';
 import {buildTrackPoints} from '@dev/fixtures/tripPayloads';
 import {generateId} from '@domain/model/generateId';
 import {eraseTripLocationData} from '@functions/trips/eraseTripLocationData';
@@ -71,6 +72,15 @@ describe('getTripTrack', () => {
 
     expect(await client.getTripTrack(tripId)).toEqual({path: []});
   });
+});
+
+it('stores a repeated upload once', async () => {
+  const request = {...buildOperationFields(driver), tripId, points: POINTS};
+
+  await client.callApi('uploadTrackChunk', request);
+  await client.callApi('uploadTrackChunk', request);
+
+  expect(await readChunks()).toHaveLength(1);
 });
 
 it('stores no coordinate in plain text', async () => {

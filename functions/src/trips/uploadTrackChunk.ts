@@ -1,6 +1,6 @@
 import {mayKeepTrack} from '@domain/model/trip';
 import type {Handler} from '../callable/handler';
-import {runOperation} from '../callable/runOperation';
+import {runTransaction} from '../database/database';
 import {readHasConsent} from './location/consent';
 import {saveTrackChunk} from './location/trackChunks';
 import {readOwnTrip} from './tripAccess';
@@ -10,7 +10,7 @@ export const uploadTrackChunk: Handler<'uploadTrackChunk'> = (
   request,
   {member},
 ) =>
-  runOperation(request, member, async transaction => {
+  runTransaction(async transaction => {
     const [trip, hasConsent] = await Promise.all([
       readOwnTrip(request.tripId, member, transaction),
       readHasConsent(transaction, member),
@@ -19,7 +19,7 @@ export const uploadTrackChunk: Handler<'uploadTrackChunk'> = (
       saveTrackChunk(
         transaction,
         {id: request.tripId, companyId: member.companyId, driverId: member.id},
-        request.points,
+        request,
       );
     }
   });

@@ -1,3 +1,4 @@
+import type {CallableRequest} from '@domain/api/callables';
 import {decryptText, encryptText} from '@domain/crypto/cipher';
 import type {TrackChunk, TrackPoint} from '@domain/model/track';
 import type {Trip} from '@domain/model/trip';
@@ -23,14 +24,17 @@ function queryChunks(trip: TrackOwner): Query<TrackChunk> {
     .where('tripId', '==', trip.id);
 }
 
+/** A repeated operation overwrites its own chunk, which saves the second write of `runOperation`. */
 export function saveTrackChunk(
   transaction: Transaction,
   {id: tripId, companyId, driverId}: TrackOwner,
-  points: readonly TrackPoint[],
+  {operationId, points}: CallableRequest<'uploadTrackChunk'>,
 ): void {
-  const reference = getCollection('trackChunks').doc();
+  const reference = getCollection('trackChunks').doc(
+    `${driverId}_${operationId}`,
+  );
   const key = deriveKey('track', companyId);
-  transaction.create(reference, {
+  transaction.set(reference, {
     id: reference.id,
     companyId,
     driverId,
