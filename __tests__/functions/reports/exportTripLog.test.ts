@@ -212,6 +212,12 @@ describe('layout', () => {
     });
   });
 
+  it('prints the sheet name and the page number on each page', async () => {
+    const {worksheet} = await exportTaxForm();
+
+    expect(worksheet.headerFooter.oddFooter).toBe('&L&A&R&P / &N');
+  });
+
   it('makes a valid file name from the model 포터[냉동]/1톤', async () => {
     await updateStoredDocument('vehicles', vehicle.id, {
       model: '포터[냉동]/1톤',

@@ -12,7 +12,7 @@ const PAGE_ELEMENTS = [
   '<printOptions horizontalCentered="1"/>',
   '<pageMargins left="0.5" right="0.5" top="0.7" bottom="0.7" header="0.3" footer="0.3"/>',
   `<pageSetup paperSize="${A4_PAPER_SIZE}" orientation="portrait" fitToWidth="1" fitToHeight="0"/>`,
-  '<headerFooter><oddFooter>&amp;C&amp;P / &amp;N</oddFooter></headerFooter>',
+  '<headerFooter><oddFooter>&amp;L&amp;A&amp;R&amp;P / &amp;N</oddFooter></headerFooter>',
 ];
 
 /** Row numbers start at 1, and both ends are inclusive. */
@@ -47,7 +47,7 @@ function formatPrintTitles(
   return `<definedName name="_xlnm.Print_Titles" localSheetId="${sheetIndex}">${sanitizeTextContent(reference)}</definedName>`;
 }
 
-/** Prints each sheet on A4, one page wide, with its table header and a page number on every page. */
+/** Prints each sheet on A4, one page wide, with its table header, its name and a page number on every page. */
 export function createPrintSetup(
   sheets: readonly PrintedSheet[],
 ): Feature<FileContent | string> {
