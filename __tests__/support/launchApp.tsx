@@ -1,4 +1,7 @@
 import {App} from '@/app/App';
+// The app loads these two lazily. With a cold cache, compiling them would exceed a query's timeout.
+import '@/app/navigation/MemberNavigator';
+import '@/shared/ui/BottomSheetFrame';
 import {fakeComponents} from '@dev/fakes/fakeComponents';
 import {fireEvent, render} from '@testing-library/react-native';
 import {registerCleanup} from './cleanup';
