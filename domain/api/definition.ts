@@ -17,7 +17,7 @@ export const SERVICE_TIMEOUT_SECONDS: Record<ServiceName, number> = {
 };
 
 /** A role means an active member with that role or a higher one. */
-export type Access = 'public' | 'signedIn' | Role;
+type Access = 'public' | 'signedIn' | Role;
 
 /** Carries a response type. It has no runtime content. */
 export interface ResponseType<TResponse> {
@@ -35,7 +35,7 @@ export interface CallableDefinition {
   isOperation?: true;
   requestSchema: AnyObjectSchema;
   response: ResponseType<unknown>;
-  /** The codes that it can fail with, besides `COMMON_ERROR_CODES`. */
+  /** The codes that it can fail with, besides a `CommonErrorCode`. */
   errorCodes: readonly string[];
 }
 

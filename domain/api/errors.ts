@@ -1,18 +1,16 @@
 import type {CallableName, Callables} from './callables';
 
-export const COMMON_ERROR_CODES = [
-  'unauthenticated',
-  'permissionDenied',
-  'memberInactive',
-  'invalidRequest',
-  'notFound',
+type CommonErrorCode =
+  | 'unauthenticated'
+  | 'permissionDenied'
+  | 'memberInactive'
+  | 'invalidRequest'
+  | 'notFound'
   // The client cannot tell an unreachable server from a server exception; both are worth a retry.
-  'unavailable',
-] as const;
+  | 'unavailable';
 
 export type ErrorCode =
-  | (typeof COMMON_ERROR_CODES)[number]
-  | Callables[CallableName]['errorCodes'][number];
+  CommonErrorCode | Callables[CallableName]['errorCodes'][number];
 
 /** Values that the translated message interpolates, such as a limit. */
 export type ErrorParams = Record<string, string | number>;

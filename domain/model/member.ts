@@ -8,7 +8,7 @@ export type Role = (typeof ROLES)[number];
 export const LANGUAGES = ['ko', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export interface LocationConsent {
+interface LocationConsent {
   isGranted: boolean;
   decidedAt: EpochMs;
 }

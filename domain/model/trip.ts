@@ -2,7 +2,7 @@ import type {EpochMs} from '../time/units';
 
 export const TRIP_PURPOSES = ['business', 'commute', 'personal'] as const;
 export type TripPurpose = (typeof TRIP_PURPOSES)[number];
-export type TripStatus = 'recording' | 'finished' | 'edited';
+type TripStatus = 'recording' | 'finished' | 'edited';
 
 /** A recording is discarded if its unrounded distance is below this. */
 export const MIN_TRIP_DISTANCE_KM = 0.1;

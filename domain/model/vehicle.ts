@@ -7,7 +7,7 @@ export const FUEL_TYPES = [
   'ev',
   'hybrid',
 ] as const;
-export type FuelType = (typeof FUEL_TYPES)[number];
+type FuelType = (typeof FUEL_TYPES)[number];
 
 export interface Vehicle {
   id: string;

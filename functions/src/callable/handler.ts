@@ -13,7 +13,7 @@ export interface FunctionAdapters {
   pushSender: PushSender;
 }
 
-export interface SignedInContext extends FunctionAdapters {
+interface SignedInContext extends FunctionAdapters {
   uid: string;
 }
 
