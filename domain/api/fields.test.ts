@@ -2,6 +2,7 @@ import {
   createNullableTextField,
   createNumberField,
   createTextField,
+  dateField,
   emailField,
   idField,
   odometerField,
@@ -39,4 +40,8 @@ it('emailField trims and lowercases', () => {
 
 it('idField rejects a document path', () => {
   expect(idField.isValidSync('a/b/c')).toBe(false);
+});
+
+it('dateField rejects a year typed with three digits', () => {
+  expect(dateField.isValidSync('0202-01-08')).toBe(false);
 });

@@ -23,12 +23,15 @@ export const instantField = number()
   .min(0)
   .max(MAX_INSTANT);
 
-export const dateField = string().required().test({
-  name: 'date',
-  message: '${path} (${value}) must be a valid YYYY-MM-DD date',
-  skipAbsent: true,
-  test: isValidDate,
-});
+export const dateField = string()
+  .required()
+  .test({
+    name: 'date',
+    message:
+      '${path} (${value}) must be a valid YYYY-MM-DD date from 2000 to 2099',
+    skipAbsent: true,
+    test: date => date.startsWith('20') && isValidDate(date),
+  });
 
 export const monthField = string()
   .required()

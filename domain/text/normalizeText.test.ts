@@ -15,6 +15,13 @@ it.each(['10000.5', '10,000.5', '１０，０００．５', ' 10 000.5 '])(
   },
 );
 
-it.each(['10,5', '1e3', '0x10', ''])('parseNumber returns NaN for %j', text => {
-  expect(parseNumber(text)).toBeNaN();
+it('parseNumber reads .5 as 0.5', () => {
+  expect(parseNumber('.5')).toBe(0.5);
 });
+
+it.each(['10,5', '.', '1e3', '0x10', ''])(
+  'parseNumber returns NaN for %j',
+  text => {
+    expect(parseNumber(text)).toBeNaN();
+  },
+);

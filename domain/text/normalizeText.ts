@@ -9,7 +9,7 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-const DECIMAL_NUMBER = /^-?(\d+|\d{1,3}(,\d{3})+)(\.\d*)?$/;
+const DECIMAL_NUMBER = /^-?((\d+|\d{1,3}(,\d{3})+)(\.\d*)?|\.\d+)$/;
 
 /** Parses `10,000.5` and full-width digits. Returns NaN for `10,5`, where the comma is ambiguous. */
 export function parseNumber(text: string): number {
