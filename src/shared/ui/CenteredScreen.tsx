@@ -1,3 +1,4 @@
+import {useRevealFocusedInput} from '@/shared/lib/useRevealFocusedInput';
 import type {PropsWithChildren} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,12 +17,14 @@ export function CenteredScreen({
   children,
 }: CenteredScreenProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
+  const revealProps = useRevealFocusedInput();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       className="flex-1"
       style={{paddingTop: insets.top}}>
       <ScrollView
+        {...revealProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           flexGrow: 1,

@@ -57,6 +57,10 @@ export function Input({
       )}>
       {icon && <Icon icon={icon} size={18} color="foregroundMuted" />}
       <NativeInput
+        // Blurring would close the keyboard just before the next field opens it again.
+        submitBehavior={
+          inputProps.returnKeyType === 'next' ? 'submit' : undefined
+        }
         {...inputProps}
         aria-label={label}
         aria-invalid={isInvalid}

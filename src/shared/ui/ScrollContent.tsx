@@ -1,3 +1,4 @@
+import {useRevealFocusedInput} from '@/shared/lib/useRevealFocusedInput';
 import type {PropsWithChildren} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,8 +8,10 @@ export function ScrollContent({
   children,
 }: PropsWithChildren): React.JSX.Element {
   const insets = useSafeAreaInsets();
+  const revealProps = useRevealFocusedInput();
   return (
     <ScrollView
+      {...revealProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingBottom: insets.bottom}}>
       <View className="w-full max-w-2xl gap-3 self-center p-4">{children}</View>
