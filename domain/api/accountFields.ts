@@ -3,6 +3,7 @@ import {BIZ_REG_NO_PATTERN, formatBizRegNo} from '../company/bizRegNo';
 import {FUEL_RATE_SCOPES} from '../company/fuelRates';
 import {BUSINESS_ENTITY_TYPES} from '../model/company';
 import {ROLES} from '../model/member';
+import {MAX_TEXT_LENGTHS} from '../orders/limits';
 import {
   createNullableTextField,
   createNumberField,
@@ -35,6 +36,10 @@ export const nullableLabeledPositionField = positionField
   .shape({label: nameField})
   .nullable()
   .defined();
+
+export const addressSearchSchema = object({
+  address: createTextField(MAX_TEXT_LENGTHS.address),
+});
 
 export const companyDetailsSchema = object({
   name: nameField,

@@ -1,7 +1,9 @@
 import {boolean, object, string} from 'yup';
+import type {Position} from '../geo/position';
 import type {InvitePreview} from '../model/invite';
 import {LANGUAGES} from '../model/member';
 import {
+  addressSearchSchema,
   companyDetailsSchema,
   companySetupSchema,
   fuelRateChangeSchema,
@@ -33,6 +35,14 @@ export const accountCallables = {
     requestSchema: companyDetailsSchema,
     response: declareResponse(),
     errorCodes: [],
+  },
+  /** Finds the address of a depot or a start position. */
+  findAddress: {
+    service: 'api',
+    access: 'admin',
+    requestSchema: addressSearchSchema,
+    response: declareResponse<{position: Position; isExact: boolean}>(),
+    errorCodes: ['addressNotFound', 'geocoderUnavailable'],
   },
   setDepot: {
     service: 'api',

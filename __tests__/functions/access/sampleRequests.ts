@@ -54,6 +54,7 @@ function buildAccountSamples({driver, vehicle, invite, token}) {
   return {
     createCompany: buildCompanySetup(),
     updateCompany: buildCompanySetup(),
+    findAddress: {address: '서울 강남구 테헤란로 152'},
     setDepot: {depot: labeledPosition},
     setFuelRate: {month: '2026-06', rateKrwPerKm: 300, scope: 'onward'},
     issueInvite: buildInviteFields({defaultVehicleId: vehicle.id}),

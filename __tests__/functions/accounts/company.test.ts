@@ -108,3 +108,23 @@ describe('company settings', () => {
     },
   );
 });
+
+describe('findAddress', () => {
+  let callApi;
+
+  beforeEach(async () => {
+    ({callApi} = await createTestClient((await createTestCompany()).admin));
+  });
+
+  it('returns isExact false for an address without a number', async () => {
+    const {isExact} = await callApi('findAddress', {address: '서울 강남구'});
+
+    expect(isExact).toBe(false);
+  });
+
+  it('refuses an unknown address with addressNotFound', async () => {
+    await expect(
+      callApi('findAddress', {address: '창고 뒤편'}),
+    ).rejects.toMatchObject({errorCode: 'addressNotFound'});
+  });
+});

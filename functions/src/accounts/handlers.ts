@@ -3,6 +3,7 @@ import type {Handlers} from '../callable/handler';
 import {setLocationConsent} from '../privacy/locationConsent';
 import {setDepot, setFuelRate, updateCompany} from './company/companySettings';
 import {createCompany} from './company/createCompany';
+import {findAddress} from './company/findAddress';
 import {deleteAccount} from './deleteAccount';
 import {acceptInvite} from './invites/acceptInvite';
 import {createInvitedUser} from './invites/createInvitedUser';
@@ -18,6 +19,7 @@ import {repairClaims} from './repairClaims';
 export const accountHandlers: Handlers<typeof accountCallables> = {
   createCompany,
   updateCompany,
+  findAddress,
   setDepot,
   setFuelRate,
   issueInvite,
