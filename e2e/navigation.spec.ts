@@ -20,6 +20,15 @@ test('a reload keeps the screen', async () => {
   await expect(page.getByRole('heading', {name: 'Add vehicle'})).toBeVisible();
 });
 
+test('closing the tab asks about typed text', async () => {
+  await page.getByLabel('Model').pressSequentially('Ray');
+  const dialog = page.waitForEvent('dialog');
+
+  await page.close({runBeforeUnload: true});
+
+  expect((await dialog).type()).toBe('beforeunload');
+});
+
 test('Escape closes a dialog', async () => {
   await page.getByRole('button', {name: /Fuel type/}).click();
   await expect(page.getByRole('dialog')).toBeVisible();

@@ -3,6 +3,7 @@ import {toKstMonth} from '@domain/time/kst';
 import {updateStoredDocument} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
 import {createReportCompany} from '@tests/support/reportCompany';
+import {getMonthInstant} from '@tests/support/tripClient';
 
 let company, admin, driver, saveTrips;
 
@@ -102,6 +103,30 @@ describe('Fuel settlement', () => {
     await app.press(/김도윤/);
 
     expect(await app.findByText('물류센터 → 역삼동')).toBeOnTheScreen();
+  });
+
+  it('opens only the trips of a driver who has deleted their account', async () => {
+    const startedAt = getMonthInstant(-60);
+    await saveTrips(
+      {startedAt, distanceKm: 20},
+      {startedAt, distanceKm: 4, driverId: generateId(), driverName: '오지훈'},
+    );
+    await app.press('Previous month');
+
+    await app.press(/오지훈/);
+
+    expect(await app.findByLabelText('Business 4.0 km')).toBeOnTheScreen();
+  });
+
+  it('changes the rate of the month that it shows', async () => {
+    await saveTrips({startedAt: getMonthInstant(-60), distanceKm: 10});
+    await app.press('Previous month');
+
+    await app.press(/^Change.* rate$/);
+    await app.fill('New rate', '310');
+    await app.press('Save');
+
+    expect(await app.findByRole('button', {name: /₩3,100/})).toBeOnTheScreen();
   });
 
   it('follows a corrected rate', async () => {

@@ -1,3 +1,5 @@
+import {formatCoordinates} from '@/shared/map/parseCoordinates';
+import {PUBLIC_BUILDINGS} from '@dev/fixtures/publicBuildings';
 import {getFuelRateKrwPerKm} from '@domain/model/company';
 import {addMonths, toKstMonth} from '@domain/time/kst';
 import {readStoredDocument} from '@tests/support/database';
@@ -46,6 +48,19 @@ describe('an admin', () => {
     await app.press('Save');
 
     expect(await app.findByText('새빛물류')).toBeOnTheScreen();
+  });
+
+  it('finds the depot by its address', async () => {
+    const [building] = PUBLIC_BUILDINGS;
+    const app = await openSettings(admin);
+    await app.press(/Depot/);
+    await app.press('Find address');
+    await app.fill('Address', building.address);
+    await app.press('Search');
+
+    expect(
+      await app.findByDisplayValue(formatCoordinates(building.position)),
+    ).toBeOnTheScreen();
   });
 
   it('sets the depot', async () => {

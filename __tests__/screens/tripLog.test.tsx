@@ -1,4 +1,5 @@
 import {buildVehicle} from '@dev/fixtures/builders';
+import {toKstWallClock} from '@domain/time/kst';
 import {launchApp} from '@tests/support/launchApp';
 import {saveDocuments} from '@tests/support/database';
 import {createTestCompany} from '@tests/support/testCompany';
@@ -83,6 +84,31 @@ it("filters a manager's log by driver", async () => {
   await app.press('박서준', 'radio');
 
   expect(await app.findByLabelText('Business 50.0 km')).toBeOnTheScreen();
+});
+
+it('adds a trip for the driver that the log is filtered by', async () => {
+  const app = await openTripLog(admin);
+  await app.press('Driver: All drivers');
+  await app.press('박서준', 'radio');
+
+  await app.press('Add trip');
+  await app.fill('Distance', '12.4');
+  await app.press('Save');
+
+  expect(
+    await app.findByRole('button', {name: /12.4 km.*박서준/}),
+  ).toBeOnTheScreen();
+});
+
+it('opens a month of the previous year from the month picker', async () => {
+  const year = toKstWallClock(Date.now()).year();
+  const app = await openTripLog();
+
+  await app.press(new RegExp(` ${year}$`));
+  await app.press('Previous year');
+  await app.press('Mar');
+
+  expect(await app.findByText(`March ${year - 1}`)).toBeOnTheScreen();
 });
 
 it('filters the log by vehicle', async () => {

@@ -33,6 +33,11 @@ export function toKstTime(instant: EpochMs): KstTime {
   return toKstWallClock(instant).format('HH:mm');
 }
 
+/** `YYYY` */
+export function getYear(month: KstMonth): string {
+  return month.slice(0, 4);
+}
+
 export function toEpochMs(date: KstDate, time: KstTime = '00:00'): EpochMs {
   return dayjs.utc(`${date}T${time}`).valueOf() - KST_OFFSET_MS;
 }

@@ -27,6 +27,10 @@ test('fuel settlement', async ({openApp}) => {
   await captureVariants(page, 'settlement', admin);
   await captureConnectionStates(page, 'settlement');
 
+  await page.getByRole('button', {name: /^\d+년 \d+월$/}).click();
+  await captureVariants(page, 'month-sheet', admin);
+  await page.keyboard.press('Escape');
+
   const download = page.waitForEvent('download');
   await page.getByRole('button', {name: '정산서 내보내기'}).click();
   await (await download).saveAs('screenshots/settlement.xlsx');

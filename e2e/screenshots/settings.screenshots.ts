@@ -33,7 +33,12 @@ test('settings of an admin', async ({openApp, createApiClientFor}) => {
   await visitRow(page, /회사 정보/, () =>
     captureState(page, 'company-details'),
   );
-  await visitRow(page, /차고지/, () => captureVariants(page, 'depot'));
+  await visitRow(page, /차고지/, async () => {
+    await captureVariants(page, 'depot', admin);
+    await page.getByRole('button', {name: '주소 검색'}).click();
+    await captureState(page, 'address-search-sheet');
+    await page.keyboard.press('Escape');
+  });
   await visitRow(page, '라이선스', () => captureState(page, 'licenses'));
 
   await page.getByRole('button', {name: '계정 삭제'}).click();
@@ -70,6 +75,7 @@ test('settings of a driver', async ({openApp, createApiClientFor}) => {
     await captureConnectionStates(page, 'access-log');
   });
 
+  await page.goto('/settings/location');
   await page.getByRole('button', {name: '동의 철회'}).click();
   await captureState(page, 'withdraw-consent-sheet');
 });

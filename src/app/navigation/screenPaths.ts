@@ -27,7 +27,10 @@ export const SCREEN_PATHS: Record<Section['id'], ScreenPaths> = {
     TripTrack: 'trips/:tripId/track',
     TripExport: 'trips/export',
   },
-  fuelSettlement: {FuelSettlement: 'fuel-settlement'},
+  fuelSettlement: {
+    FuelSettlement: 'fuel-settlement',
+    MonthFuelRate: 'fuel-settlement/rate',
+  },
   vehicles: {
     Vehicles: 'vehicles',
     VehicleCreate: 'vehicles/new',

@@ -1,4 +1,4 @@
-import {companyScreens} from '@/features/company/screens';
+import {companyScreens, monthFuelRateScreen} from '@/features/company/screens';
 import {dispatchSection} from '@/features/dispatch/section';
 import {fuelSettlementSection} from '@/features/fuel-settlement/section';
 import {liveMapSection} from '@/features/live-map/section';
@@ -22,7 +22,10 @@ export const SECTIONS: readonly Section[] = [
     ...tripLogSection,
     screens: [...tripLogSection.screens, ...tripExportScreens],
   },
-  fuelSettlementSection,
+  {
+    ...fuelSettlementSection,
+    screens: [...fuelSettlementSection.screens, monthFuelRateScreen],
+  },
   vehiclesSection,
   membersSection,
   {

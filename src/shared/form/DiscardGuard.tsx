@@ -1,3 +1,4 @@
+import {usePlatformComponents} from '@/shared/platform/components';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {
   useNavigation,
@@ -13,8 +14,9 @@ export function DiscardGuard({
   hasUnsavedChanges,
 }: {
   hasUnsavedChanges: boolean;
-}): React.JSX.Element | null {
+}): React.JSX.Element {
   const {t} = useTranslation();
+  const {UnloadGuard} = usePlatformComponents();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -23,19 +25,21 @@ export function DiscardGuard({
     setBlockedAction(data.action),
   );
 
-  if (!blockedAction) {
-    return null;
-  }
   return (
-    <ConfirmSheet
-      icon={PencilOff}
-      tone="error"
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      cancelTitle={t('common.discard.cancel')}
-      confirmTitle={t('common.discard.confirm')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
+    <>
+      {hasUnsavedChanges && UnloadGuard && <UnloadGuard />}
+      {blockedAction && (
+        <ConfirmSheet
+          icon={PencilOff}
+          tone="error"
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          cancelTitle={t('common.discard.cancel')}
+          confirmTitle={t('common.discard.confirm')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </>
   );
 }

@@ -13,6 +13,7 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 
 // Each component binds one control of the design system to a field of a form.
 
@@ -82,6 +83,9 @@ export function FormSegmentedField<TInput extends FieldValues, TOutput>({
   );
 }
 
+// Every date and time schema refuses empty text.
+const INCOMPLETE_VALUE = '';
+
 interface FormDateTimeFieldProps
   extends FieldProps, Pick<DateTimeFieldProps, 'mode'> {
   isOptional?: boolean;
@@ -94,13 +98,19 @@ export function FormDateTimeField<TInput extends FieldValues, TOutput>({
   ...props
 }: FieldBinding<TInput, TOutput> & FormDateTimeFieldProps): React.JSX.Element {
   const {field, fieldState} = useController({control, name});
+  const {t} = useTranslation();
+  const errorMessage =
+    field.value === INCOMPLETE_VALUE
+      ? t('validation.incomplete')
+      : fieldState.error?.message;
   return (
     <DateTimeField
       {...props}
       value={field.value}
       onChange={field.onChange}
       onClear={isOptional ? () => field.onChange(null) : undefined}
-      errorMessage={fieldState.error?.message}
+      onIncomplete={() => field.onChange(INCOMPLETE_VALUE)}
+      errorMessage={errorMessage}
     />
   );
 }

@@ -1,31 +1,40 @@
-import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {Button} from '@/shared/ui/Button';
+import {Sheet} from '@/shared/ui/Sheet';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {WarnedSubmission} from './useWarnedSubmission';
 
-interface SubmitWarningSheetProps {
-  submission: WarnedSubmission;
-  title: string;
-  message: string;
-  confirmTitle: string;
-}
-
+/** Checking again is the primary action, because the value is probably wrong. */
 export function SubmitWarningSheet({
-  submission,
-  ...texts
-}: SubmitWarningSheetProps): React.JSX.Element | null {
+  submission: {warning, confirmWarning, closeWarning},
+}: {
+  submission: WarnedSubmission;
+}): React.JSX.Element | null {
   const {t} = useTranslation();
-  if (!submission.warning.isOpen) {
+  if (!warning) {
     return null;
   }
   return (
-    <ConfirmSheet
-      {...texts}
+    <Sheet
       icon={TriangleAlert}
       tone="warning"
-      cancelTitle={t('common.discard.cancel')}
-      onConfirm={submission.confirmWarning}
-      onClose={submission.warning.close}
-    />
+      title={warning.title}
+      message={warning.message}
+      onClose={closeWarning}>
+      <View className="flex-row gap-2">
+        <Button
+          title={t('common.submitWarning.confirm')}
+          variant="neutral"
+          className="flex-1"
+          onPress={confirmWarning}
+        />
+        <Button
+          title={t('common.submitWarning.cancel')}
+          className="flex-1"
+          onPress={closeWarning}
+        />
+      </View>
+    </Sheet>
   );
 }

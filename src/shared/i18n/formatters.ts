@@ -43,6 +43,8 @@ export interface Formatters {
   formatFullDate(date: KstDate): string;
   /** `2027년 1월`, `January 2027` */
   formatMonth(month: KstMonth): string;
+  /** `1월`, `Jan` */
+  formatMonthName(month: KstMonth): string;
   /** `1월 8일 (금) 09:26`, `Fri, Jan 8 09:26` */
   formatDateTime(instant: EpochMs): string;
 }
@@ -58,6 +60,7 @@ export function createFormatters(t: TFunction, language: string): Formatters {
     formatDate,
     formatFullDate: date => formatWith(date, t('common.formats.fullDate')),
     formatMonth: month => formatWith(`${month}-01`, t('common.formats.month')),
+    formatMonthName: month => formatWith(`${month}-01`, 'MMM'),
     formatDateTime: instant =>
       `${formatDate(toKstDate(instant))} ${toKstTime(instant)}`,
   };

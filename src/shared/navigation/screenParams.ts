@@ -13,7 +13,7 @@ export interface ScreenParams {
   TripLog:
     {month?: KstMonth; vehicleId?: string; driverId?: string} | undefined;
   TripExport: {month?: KstMonth; vehicleId?: string} | undefined;
-  TripCreate: {vehicleId?: string} | undefined;
+  TripCreate: {vehicleId?: string; driverId?: string} | undefined;
   /** `month` finds the trip in the offline cache. It defaults to the current month. */
   TripEdit: {tripId: string; month?: KstMonth};
   FuelSettlement: {month?: KstMonth} | undefined;
@@ -23,6 +23,7 @@ export interface ScreenParams {
   Settings: undefined;
   LocationPrivacy: undefined;
   FuelRates: undefined;
+  MonthFuelRate: {month?: KstMonth} | undefined;
 }
 
 export type ScreenName = keyof ScreenParams;

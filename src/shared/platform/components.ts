@@ -8,7 +8,12 @@ export interface DateTimeInputProps {
   /** A KstDate or a KstTime, according to `mode`. */
   value: string | null;
   isInvalid: boolean;
+  /** Reports only complete values. */
   onChange(value: string): void;
+  /** Makes the value optional. */
+  onClear?(): void;
+  /** The user left a browser's input partly typed. */
+  onIncomplete?(): void;
 }
 
 export interface MapFrameHandle {
@@ -27,6 +32,8 @@ export interface PlatformComponents {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Hosts the page in `map/`. */
   MapFrame: ComponentType<MapFrameProps>;
+  /** While it is mounted, a browser asks before it reloads or closes the page. Absent on a phone. */
+  UnloadGuard?: ComponentType;
 }
 
 export const [PlatformComponentsContext, usePlatformComponents] =

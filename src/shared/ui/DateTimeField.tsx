@@ -8,17 +8,15 @@ import {View} from 'react-native';
 import {Field, type FieldProps} from './Field';
 import {IconButton} from './IconButton';
 
-export interface DateTimeFieldProps
-  extends FieldProps, Omit<DateTimeInputProps, 'isInvalid'> {
-  /** Makes the value optional. */
-  onClear?(): void;
-}
+export type DateTimeFieldProps = FieldProps &
+  Omit<DateTimeInputProps, 'isInvalid'>;
 
 export function DateTimeField({
   mode,
   value,
   onChange,
   onClear,
+  onIncomplete,
   ...fieldProps
 }: DateTimeFieldProps): React.JSX.Element {
   const {t} = useTranslation();
@@ -34,9 +32,11 @@ export function DateTimeField({
             value={value}
             isInvalid={errorMessage !== undefined}
             onChange={onChange}
+            onClear={onClear}
+            onIncomplete={onIncomplete}
           />
         </View>
-        {onClear && value !== null && (
+        {onClear && Boolean(value) && (
           <IconButton
             icon={X}
             label={t('common.clearField', {label})}

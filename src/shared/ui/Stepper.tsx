@@ -1,21 +1,17 @@
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useToday} from '@/shared/lib/useNow';
-import {
-  addDays,
-  addMonths,
-  type KstDate,
-  type KstMonth,
-} from '@domain/time/kst';
+import {addDays, type KstDate} from '@domain/time/kst';
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
-/** Dates and months are ISO strings, so they compare as text. */
-interface PeriodProps<TPeriod extends string> {
+/** Dates, months and years are ISO strings, so they compare as text. */
+export interface PeriodProps<TPeriod extends string> {
   value: TPeriod;
   onChange(value: TPeriod): void;
   min?: TPeriod;
@@ -23,23 +19,23 @@ interface PeriodProps<TPeriod extends string> {
   className?: string;
 }
 
-interface StepperProps extends PeriodProps<string> {
-  text: string;
+interface StepperProps extends PeriodProps<string>, PropsWithChildren {
   previousLabel: string;
   nextLabel: string;
   addPeriods(value: string, count: number): string;
 }
 
-function Stepper({
+/** Shows its children between the buttons for the previous and the next period. */
+export function Stepper({
   value,
   onChange,
   min,
   max,
   className,
-  text,
   previousLabel,
   nextLabel,
   addPeriods,
+  children,
 }: StepperProps): React.JSX.Element {
   return (
     <View
@@ -53,9 +49,7 @@ function Stepper({
         isDisabled={min !== undefined && value <= min}
         onPress={() => onChange(addPeriods(value, -1))}
       />
-      <Text aria-live="polite" className="shrink grow text-center font-bold">
-        {text}
-      </Text>
+      {children}
       <IconButton
         icon={ChevronRight}
         label={nextLabel}
@@ -63,20 +57,6 @@ function Stepper({
         onPress={() => onChange(addPeriods(value, 1))}
       />
     </View>
-  );
-}
-
-export function MonthStepper(props: PeriodProps<KstMonth>): React.JSX.Element {
-  const {t} = useTranslation();
-  const {formatMonth} = useFormatters();
-  return (
-    <Stepper
-      {...props}
-      text={formatMonth(props.value)}
-      previousLabel={t('common.previousMonth')}
-      nextLabel={t('common.nextMonth')}
-      addPeriods={addMonths}
-    />
   );
 }
 
@@ -90,10 +70,12 @@ export function DateStepper(props: PeriodProps<KstDate>): React.JSX.Element {
   return (
     <Stepper
       {...props}
-      text={text}
       previousLabel={t('common.previousDay')}
       nextLabel={t('common.nextDay')}
-      addPeriods={addDays}
-    />
+      addPeriods={addDays}>
+      <Text aria-live="polite" className="shrink grow text-center font-bold">
+        {text}
+      </Text>
+    </Stepper>
   );
 }

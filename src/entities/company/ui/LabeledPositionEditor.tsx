@@ -4,14 +4,18 @@ import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {PositionPicker} from '@/shared/map/PositionPicker';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {Text} from '@/shared/ui/Text';
 import {nameField} from '@domain/api/accountFields';
 import type {Position} from '@domain/geo/position';
 import type {LabeledPosition} from '@domain/model/company';
 import {useNavigation} from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Search from 'lucide-react-native/icons/search';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {object} from 'yup';
+import {AddressSearchSheet} from './AddressSearchSheet';
 
 const labelSchema = object({label: nameField});
 
@@ -38,6 +42,12 @@ export function LabeledPositionEditor({
     label: savedPosition?.label ?? defaultLabel,
   });
   const removeSheet = useDisclosure();
+  const searchSheet = useDisclosure();
+  // The picker reads its position once, so each search gives it a new key.
+  const [pin, setPin] = useState<{
+    position: Position | null;
+    searchCount: number;
+  }>({position: savedPosition, searchCount: 0});
   const navigation = useNavigation();
 
   async function saveAndClose(position: LabeledPosition | null): Promise<void> {
@@ -51,17 +61,28 @@ export function LabeledPositionEditor({
   return (
     <>
       <View className="border-b border-outline bg-card">
-        <FormTextField
-          control={form.control}
-          name="label"
-          label={t('company.position.label')}
-          hint={hint}
-          returnKeyType="done"
-          className="w-full max-w-2xl self-center px-4 py-3"
-        />
+        <View className="w-full max-w-2xl gap-1.5 self-center px-4 py-3">
+          <View className="flex-row items-end gap-2">
+            <FormTextField
+              control={form.control}
+              name="label"
+              label={t('company.position.label')}
+              returnKeyType="done"
+              className="flex-1"
+            />
+            <Button
+              title={t('company.position.findAddress')}
+              icon={Search}
+              variant="secondary"
+              onPress={searchSheet.open}
+            />
+          </View>
+          <Text className="text-xs text-foregroundMuted">{hint}</Text>
+        </View>
       </View>
       <PositionPicker
-        initialPosition={savedPosition}
+        key={pin.searchCount}
+        initialPosition={pin.position}
         approximatePosition={approximatePosition}
         onConfirm={position =>
           form.handleSubmit(({label}) => saveAndClose({...position, label}))()
@@ -76,6 +97,14 @@ export function LabeledPositionEditor({
           )
         }
       />
+      {searchSheet.isOpen && (
+        <AddressSearchSheet
+          onFound={position =>
+            setPin({position, searchCount: pin.searchCount + 1})
+          }
+          onClose={searchSheet.close}
+        />
+      )}
       {removeSheet.isOpen && (
         <ConfirmSheet
           icon={MapPinOff}

@@ -7,9 +7,9 @@ import {
 import {useServices} from '@/shared/services/ServicesContext';
 import {companyDetailsSchema} from '@domain/api/accountFields';
 import type {CallableRequest} from '@domain/api/callables';
-import {formatBizRegNo, hasValidChecksum} from '@domain/company/bizRegNo';
 import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
+import {findChecksumWarning} from './findChecksumWarning';
 
 export type CompanyDetails = CallableRequest<'updateCompany'>;
 
@@ -29,8 +29,7 @@ export function useCompanyDetailsScreen(): CompanyDetailsScreenModel {
   const submission = useWarnedSubmission(
     form,
     ({bizRegNo}) =>
-      formatBizRegNo(bizRegNo) !== company.bizRegNo &&
-      !hasValidChecksum(bizRegNo),
+      bizRegNo === company.bizRegNo ? null : findChecksumWarning(t, bizRegNo),
     async details => {
       await callApi('updateCompany', details);
       toasts.showToast(t('common.saved'));

@@ -6,8 +6,9 @@ import {
 import {useLanguage} from '@/shared/i18n/useLanguage';
 import {useServices} from '@/shared/services/ServicesContext';
 import {companySetupSchema} from '@domain/api/accountFields';
-import {hasValidChecksum} from '@domain/company/bizRegNo';
+import {useTranslation} from 'react-i18next';
 import type {InferType} from 'yup';
+import {findChecksumWarning} from './findChecksumWarning';
 
 const EMPTY_VALUES = {
   adminName: '',
@@ -26,12 +27,13 @@ interface CompanySetupScreenModel {
 export function useCompanySetupScreen(
   onSubmit: () => void,
 ): CompanySetupScreenModel {
+  const {t} = useTranslation();
   const {callApi} = useServices();
   const language = useLanguage();
   const form = useSchemaForm(companySetupSchema, EMPTY_VALUES);
   const submission = useWarnedSubmission(
     form,
-    ({bizRegNo}) => !hasValidChecksum(bizRegNo),
+    ({bizRegNo}) => findChecksumWarning(t, bizRegNo),
     fields => {
       onSubmit();
       return callApi('createCompany', {...fields, language});

@@ -4,6 +4,7 @@ import {
   type FormSubmission,
 } from '@/shared/form/useFormSubmission';
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
+import {useMonthParam} from '@/shared/navigation/useMonthParam';
 import {useServices} from '@/shared/services/ServicesContext';
 import {fuelRateChangeSchema} from '@domain/api/accountFields';
 import type {CallableRequest} from '@domain/api/callables';
@@ -12,7 +13,7 @@ import {
   type FuelRatePeriod,
 } from '@domain/company/fuelRates';
 import {getFuelRateKrwPerKm} from '@domain/model/company';
-import {toKstMonth, type KstMonth} from '@domain/time/kst';
+import type {KstMonth} from '@domain/time/kst';
 import {useTranslation} from 'react-i18next';
 
 type FuelRateChange = CallableRequest<'setFuelRate'>;
@@ -23,22 +24,32 @@ type FuelRateInput = Omit<FuelRateChange, 'rateKrwPerKm'> & {
 interface FuelRatesScreenModel {
   form: SchemaForm<FuelRateInput, FuelRateChange>;
   submission: FormSubmission;
-  currentRateKrwPerKm: number;
+  getRateKrwPerKm(month: KstMonth): number;
   periods: FuelRatePeriod[];
   changeMonth(month: KstMonth): void;
 }
 
-export function useFuelRatesScreen(): FuelRatesScreenModel {
+/** A past month is a correction, which must not change the months settled since. */
+function getDefaultScope(
+  month: KstMonth,
+  currentMonth: KstMonth,
+): FuelRateChange['scope'] {
+  return month < currentMonth ? 'singleMonth' : 'onward';
+}
+
+export function useFuelRatesScreen(
+  monthParam: string | undefined,
+): FuelRatesScreenModel {
   const {t} = useTranslation();
   const {callApi, toasts} = useServices();
   const {company} = useMembership();
-  const currentMonth = toKstMonth(Date.now());
+  const {month: initialMonth, currentMonth} = useMonthParam(monthParam);
   const form = useSchemaForm<FuelRateInput, FuelRateChange>(
     fuelRateChangeSchema,
     {
-      month: currentMonth,
+      month: initialMonth,
       rateKrwPerKm: '',
-      scope: 'onward',
+      scope: getDefaultScope(initialMonth, currentMonth),
     },
   );
   const submission = useFormSubmission(form, async change => {
@@ -48,12 +59,11 @@ export function useFuelRatesScreen(): FuelRatesScreenModel {
   return {
     form,
     submission,
-    currentRateKrwPerKm: getFuelRateKrwPerKm(company, currentMonth),
+    getRateKrwPerKm: month => getFuelRateKrwPerKm(company, month),
     periods: listFuelRatePeriods(company.fuelRates),
     changeMonth(month) {
       form.setValue('month', month);
-      // By default a past month is a correction, which must not change the months settled since.
-      form.setValue('scope', month < currentMonth ? 'singleMonth' : 'onward');
+      form.setValue('scope', getDefaultScope(month, currentMonth));
     },
   };
 }

@@ -40,12 +40,7 @@ export function CompanyDetailsFields({
           label: t(`company.businessEntityTypes.${value}`),
         }))}
       />
-      <SubmitWarningSheet
-        submission={submission}
-        title={t('company.checksumWarning.title')}
-        message={t('company.checksumWarning.message')}
-        confirmTitle={t('company.checksumWarning.confirm')}
-      />
+      <SubmitWarningSheet submission={submission} />
     </>
   );
 }

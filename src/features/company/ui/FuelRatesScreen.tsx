@@ -3,8 +3,8 @@ import {FormScreen} from '@/shared/form/FormScreen';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Card} from '@/shared/ui/Card';
 import {Field} from '@/shared/ui/Field';
+import {MonthStepper} from '@/shared/ui/MonthStepper';
 import {SectionHeading} from '@/shared/ui/SectionHeading';
-import {MonthStepper} from '@/shared/ui/Stepper';
 import {Text} from '@/shared/ui/Text';
 import {FUEL_RATE_SCOPES} from '@domain/company/fuelRates';
 import {useWatch} from 'react-hook-form';
@@ -12,11 +12,15 @@ import {useTranslation} from 'react-i18next';
 import {useFuelRatesScreen} from '../model/useFuelRatesScreen';
 import {FuelRateHistory} from './FuelRateHistory';
 
-export function FuelRatesScreen(): React.JSX.Element {
+export function FuelRatesScreen({
+  monthParam,
+}: {
+  monthParam?: string;
+}): React.JSX.Element {
   const {t} = useTranslation();
   const {formatKrw, formatMonth} = useFormatters();
-  const {form, submission, currentRateKrwPerKm, periods, changeMonth} =
-    useFuelRatesScreen();
+  const {form, submission, getRateKrwPerKm, periods, changeMonth} =
+    useFuelRatesScreen(monthParam);
   const {control} = form;
   const [month, scope] = useWatch({control, name: ['month', 'scope']});
 
@@ -24,10 +28,10 @@ export function FuelRatesScreen(): React.JSX.Element {
     <FormScreen title={t('company.fuelRate.title')} submission={submission}>
       <Card className="gap-1 rounded-3xl p-5">
         <Text className="text-sm text-foregroundMuted">
-          {t('company.fuelRate.current')}
+          {t('company.fuelRate.current', {month: formatMonth(month)})}
         </Text>
         <Text className="text-3xl font-bold">
-          {formatKrw(currentRateKrwPerKm)}
+          {formatKrw(getRateKrwPerKm(month))}
           <Text className="font-normal text-foregroundMuted"> / km</Text>
         </Text>
         <Text className="text-sm text-foregroundMuted">

@@ -77,7 +77,7 @@ export function useFuelSettlementScreen(): FuelSettlementScreenModel {
     ),
     openTrips: driverId => openScreen('TripLog', {month, driverId}),
     openFuelRates: hasRole(member, 'admin')
-      ? () => openScreen('FuelRates')
+      ? () => openScreen('MonthFuelRate', {month})
       : undefined,
   };
 }

@@ -1,3 +1,4 @@
+import {toVehicleOption} from '@/entities/vehicle/model/toVehicleOption';
 import {useVehicles} from '@/entities/vehicle/model/useVehicles';
 import {
   FormSegmentedField,
@@ -14,11 +15,9 @@ export function MemberFormFields(): React.JSX.Element {
   const {t} = useTranslation();
   const {control} = useFormContext<MemberFields>();
   const role = useWatch({control, name: 'role'});
-  const vehicleOptions = (useVehicles().data ?? []).map(vehicle => ({
-    value: vehicle.id,
-    label: vehicle.plate,
-    description: vehicle.model,
-  }));
+  const vehicleOptions = (useVehicles().data ?? []).map(vehicle =>
+    toVehicleOption(t, vehicle),
+  );
 
   return (
     <>

@@ -1,5 +1,5 @@
 import {MAX_EXPORT_MONTH_COUNT} from '@domain/api/reports';
-import {addMonths, type KstMonth} from '@domain/time/kst';
+import {addMonths, getYear, type KstMonth} from '@domain/time/kst';
 
 export const PERIOD_MODES = ['month', 'range'] as const;
 export type PeriodMode = (typeof PERIOD_MODES)[number];
@@ -19,10 +19,9 @@ function clampMonth(month: KstMonth, min: KstMonth, max: KstMonth): KstMonth {
 
 /** A range starts as the fiscal year up to `month`, which is what the tax authority asks for. */
 export function createPeriod(mode: PeriodMode, month: KstMonth): ExportPeriod {
-  const [year] = month.split('-');
   return {
     mode,
-    firstMonth: mode === 'month' ? month : `${year}-01`,
+    firstMonth: mode === 'month' ? month : `${getYear(month)}-01`,
     lastMonth: month,
   };
 }

@@ -1,4 +1,5 @@
 import {useTripReport} from '@/entities/trip/model/useTripReport';
+import {toVehicleOption} from '@/entities/vehicle/model/toVehicleOption';
 import {useVehiclesIncludingDeleted} from '@/entities/vehicle/model/useVehicles';
 import {useMembership} from '@/shared/auth/useSession';
 import type {AsyncAction} from '@/shared/lib/useAsyncAction';
@@ -33,13 +34,7 @@ function useVehicleOptions(): Option<string | null>[] {
   const vehicles = useVehiclesIncludingDeleted().data ?? [];
   return [
     {value: null, label: t('reports.tripExport.allVehicles')},
-    ...vehicles.map(({id, plate, model, deleted}) => ({
-      value: id,
-      label: plate,
-      description: deleted
-        ? t('reports.tripExport.deletedVehicle', {model})
-        : model,
-    })),
+    ...vehicles.map(vehicle => toVehicleOption(t, vehicle)),
   ];
 }
 

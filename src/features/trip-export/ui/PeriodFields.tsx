@@ -1,6 +1,6 @@
 import {Field} from '@/shared/ui/Field';
+import {MonthStepper} from '@/shared/ui/MonthStepper';
 import {SegmentedControl} from '@/shared/ui/SegmentedControl';
-import {MonthStepper} from '@/shared/ui/Stepper';
 import {MAX_EXPORT_MONTH_COUNT} from '@domain/api/reports';
 import type {KstMonth} from '@domain/time/kst';
 import {useTranslation} from 'react-i18next';

@@ -29,7 +29,7 @@ export const tripTimesSchema = object({
 });
 
 export function endsNextDay(times: Omit<TripTimes, 'date'>): boolean {
-  return times.endTime < times.startTime;
+  return times.endTime !== '' && times.endTime < times.startTime;
 }
 
 export function toTripTimes(startedAt: EpochMs, endedAt: EpochMs): TripTimes {

@@ -2,6 +2,10 @@ import {useMembers} from '@/entities/member/model/useMembers';
 import {useTripCommands} from '@/entities/trip/model/useTripCommands';
 import {useMembership} from '@/shared/auth/useSession';
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
+import {
+  useWarnedSubmission,
+  type WarnedSubmission,
+} from '@/shared/form/useWarnedSubmission';
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import {useServices} from '@/shared/services/ServicesContext';
 import type {Option} from '@/shared/ui/option';
@@ -13,6 +17,7 @@ import {findImplausibleEntry} from '@domain/trips/plausibility';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {toSubmitWarning} from './toSubmitWarning';
 import {
   toAddTripPayload,
   tripCreateSchema,
@@ -20,17 +25,13 @@ import {
   type TripCreateValues,
 } from './tripCreateForm';
 import {toTripTimes} from './tripTimes';
-import {
-  useConfirmedSubmission,
-  type ConfirmedSubmission,
-} from './useConfirmedSubmission';
 import {useReturnToLog} from './useReturnToLog';
 
 const DEFAULT_DURATION_MS = 30 * MS_PER_MINUTE;
 
 interface TripCreateFormModel {
   form: SchemaForm<TripCreateInput, TripCreateValues>;
-  submission: ConfirmedSubmission;
+  submission: WarnedSubmission;
   selectedVehicle: Vehicle;
   /** `null` for a driver, who adds only their own trips. */
   driverOptions: Option<string>[] | null;
@@ -71,18 +72,22 @@ export function useTripCreateForm(vehicles: Vehicle[]): TripCreateFormModel {
 
   const [tripId] = useState(generateId);
   const [defaultInput] = useState(() => {
-    const vehicle = selectVehicle(params?.vehicleId ?? member.defaultVehicleId);
-    return createDefaultInput(vehicle.id, member.id);
+    const driver = members.find(({id}) => id === params?.driverId) ?? member;
+    const vehicle = selectVehicle(params?.vehicleId ?? driver.defaultVehicleId);
+    return createDefaultInput(vehicle.id, driver.id);
   });
   const form = useSchemaForm(tripCreateSchema, defaultInput);
   const selectedVehicle = selectVehicle(
     useWatch({control: form.control, name: 'vehicleId'}),
   );
 
-  const submission = useConfirmedSubmission(
+  const submission = useWarnedSubmission(
     form,
     values =>
-      findImplausibleEntry(toAddTripPayload(tripId, values), selectedVehicle),
+      toSubmitWarning(
+        t,
+        findImplausibleEntry(toAddTripPayload(tripId, values), selectedVehicle),
+      ),
     async values => {
       await addTrip(toAddTripPayload(tripId, values));
       toasts.showToast(t('tripLog.added'));

@@ -1,5 +1,9 @@
 import {useTripCommands} from '@/entities/trip/model/useTripCommands';
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
+import {
+  useWarnedSubmission,
+  type WarnedSubmission,
+} from '@/shared/form/useWarnedSubmission';
 import {formatKmValue} from '@/shared/i18n/formatters';
 import {useServices} from '@/shared/services/ServicesContext';
 import type {Trip} from '@domain/model/trip';
@@ -7,6 +11,7 @@ import {parseNumber} from '@domain/text/normalizeText';
 import {findImplausibleChange} from '@domain/trips/plausibility';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toSubmitWarning} from './toSubmitWarning';
 import {
   computeEndReadingKm,
   createTripEditSchema,
@@ -15,17 +20,13 @@ import {
   type TripEditValues,
 } from './tripEditForm';
 import type {TripFormInput} from './tripForm';
-import {
-  useConfirmedSubmission,
-  type ConfirmedSubmission,
-} from './useConfirmedSubmission';
 import {useReturnToLog} from './useReturnToLog';
 
 type TripEditForm = SchemaForm<TripFormInput, TripEditValues>;
 
 interface TripEditFormModel {
   form: TripEditForm;
-  submission: ConfirmedSubmission;
+  submission: WarnedSubmission;
   returnToLog(): void;
 }
 
@@ -75,9 +76,13 @@ export function useTripEditForm(trip: Trip): TripEditFormModel {
     });
   }, [reset, trip]);
 
-  const submission = useConfirmedSubmission(
+  const submission = useWarnedSubmission(
     form,
-    values => findImplausibleChange(trip, toTripChanges(trip, values)),
+    values =>
+      toSubmitWarning(
+        t,
+        findImplausibleChange(trip, toTripChanges(trip, values)),
+      ),
     async values => {
       const changes = toTripChanges(trip, values);
       if (Object.keys(changes).length > 0) {

@@ -1,4 +1,6 @@
 import {useMembers} from '@/entities/member/model/useMembers';
+import {useMonthTrips} from '@/entities/trip/model/useMonthTrips';
+import {toVehicleOption} from '@/entities/vehicle/model/toVehicleOption';
 import {useVehiclesIncludingDeleted} from '@/entities/vehicle/model/useVehicles';
 import {useMembership} from '@/shared/auth/useSession';
 import {useMonthParam} from '@/shared/navigation/useMonthParam';
@@ -6,6 +8,7 @@ import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import type {Option} from '@/shared/ui/option';
 import {hasRole} from '@domain/model/member';
 import type {KstMonth} from '@domain/time/kst';
+import {unionBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 /** A `value` of `null` selects all. */
@@ -30,6 +33,17 @@ function selectKnownId(
   return documents.find(({id}) => id === param)?.id ?? null;
 }
 
+/** Returns the members, and the drivers of `month` who have deleted their account since. */
+function useDrivers(month: KstMonth): {id: string; name: string}[] {
+  const members = useMembers().data ?? [];
+  const trips = useMonthTrips(month).data ?? [];
+  const tripDrivers = trips.map(trip => ({
+    id: trip.driverId,
+    name: trip.driverName,
+  }));
+  return unionBy(members, tripDrivers, driver => driver.id);
+}
+
 /** The filters are the screen's URL parameters. */
 export function useTripLogFilters(): TripLogFilters {
   const {t} = useTranslation();
@@ -37,14 +51,14 @@ export function useTripLogFilters(): TripLogFilters {
   const [params, setParams] = useScreenParams('TripLog');
   const {month, currentMonth} = useMonthParam(params?.month);
   const vehicles = useVehiclesIncludingDeleted().data ?? [];
-  const members = useMembers().data ?? [];
+  const drivers = useDrivers(month);
 
   const driverFilter: IdFilter = {
     options: [
       {value: null, label: t('tripLog.allDrivers')},
-      ...members.map(({id, name}) => ({value: id, label: name})),
+      ...drivers.map(({id, name}) => ({value: id, label: name})),
     ],
-    value: selectKnownId(members, params?.driverId),
+    value: selectKnownId(drivers, params?.driverId),
     onChange: id => setParams({driverId: id ?? undefined}),
   };
 
@@ -57,11 +71,7 @@ export function useTripLogFilters(): TripLogFilters {
     vehicle: {
       options: [
         {value: null, label: t('tripLog.allVehicles')},
-        ...vehicles.map(({id, plate, model}) => ({
-          value: id,
-          label: plate,
-          description: model,
-        })),
+        ...vehicles.map(vehicle => toVehicleOption(t, vehicle)),
       ],
       value: selectKnownId(vehicles, params?.vehicleId),
       onChange: id => setParams({vehicleId: id ?? undefined}),

@@ -62,7 +62,7 @@ export function useTripLogScreen(): TripLogScreenModel {
     issueReview,
     deletedTrips,
     openTrip: trip => openScreen('TripEdit', {tripId: trip.id, month}),
-    openCreateForm: () => openScreen('TripCreate', {vehicleId}),
+    openCreateForm: () => openScreen('TripCreate', {vehicleId, driverId}),
     openExport: () => openScreen('TripExport', {month, vehicleId}),
   };
 }

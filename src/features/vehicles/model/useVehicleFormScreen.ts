@@ -1,6 +1,7 @@
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
 import {
   useWarnedSubmission,
+  type SubmitWarning,
   type WarnedSubmission,
 } from '@/shared/form/useWarnedSubmission';
 import {formatKmValue} from '@/shared/i18n/formatters';
@@ -8,7 +9,7 @@ import {useServices} from '@/shared/services/ServicesContext';
 import type {CallableRequest} from '@domain/api/callables';
 import {vehicleFieldsSchema} from '@domain/api/vehicles';
 import type {Vehicle} from '@domain/model/vehicle';
-import {isStandardPlate, normalizePlate} from '@domain/vehicles/plate';
+import {isStandardPlate} from '@domain/vehicles/plate';
 import {useTranslation} from 'react-i18next';
 
 type VehicleFields = CallableRequest<'createVehicle'>;
@@ -45,12 +46,17 @@ export function useVehicleFormScreen(
     }
   }
 
-  const submission = useWarnedSubmission(
-    form,
-    ({plate}) =>
-      normalizePlate(plate) !== vehicle?.plate && !isStandardPlate(plate),
-    saveVehicle,
-  );
+  function findPlateWarning({plate}: VehicleFields): SubmitWarning | null {
+    if (plate === vehicle?.plate || isStandardPlate(plate)) {
+      return null;
+    }
+    return {
+      title: t('vehicles.plateWarning.title'),
+      message: t('vehicles.plateWarning.message'),
+    };
+  }
+
+  const submission = useWarnedSubmission(form, findPlateWarning, saveVehicle);
   if (vehicle?.deleted) {
     // Deletion closes the form as a save does, without asking about typed text.
     return {

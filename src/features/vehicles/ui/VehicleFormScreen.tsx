@@ -69,12 +69,7 @@ export function VehicleFormScreen({
           })}
         />
       )}
-      <SubmitWarningSheet
-        submission={submission}
-        title={t('vehicles.plateWarning.title')}
-        message={t('vehicles.plateWarning.message')}
-        confirmTitle={t('vehicles.plateWarning.confirm')}
-      />
+      <SubmitWarningSheet submission={submission} />
     </FormScreen>
   );
 }

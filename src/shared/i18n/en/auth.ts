@@ -81,5 +81,3 @@ export const auth = {
     done: 'Your account was deleted',
   },
 };
-
-export const authValidation = {};

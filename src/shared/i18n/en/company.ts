@@ -12,7 +12,6 @@ export const company = {
     title: 'Is this number right?',
     message:
       'Its check digit does not match. It is printed on the vehicle log, so compare it with your registration certificate.',
-    confirm: 'Save anyway',
   },
   setup: {
     title: 'Set up your company',
@@ -25,7 +24,7 @@ export const company = {
     hint: 'What drivers are paid for each business km.',
     unit: '₩/km',
     perKm: '{{amount}}/km',
-    current: 'This month’s rate',
+    current: 'Rate for {{month}}',
     change: 'Change the rate',
     month: 'Month',
     newRate: 'New rate',
@@ -50,6 +49,10 @@ export const company = {
   },
   position: {
     label: 'Place name',
+    findAddress: 'Find address',
+    address: 'Address',
+    search: 'Search',
+    approximate: 'Only the area was found. Move the map to the exact spot.',
     notSet: 'Not set',
     remove: 'Remove',
     removeTitle: 'Remove this position?',

@@ -1,4 +1,4 @@
-import {auth, authValidation} from './auth';
+import {auth} from './auth';
 import {common, commonErrors, commonValidation, navigation} from './common';
 import {company, companyErrors, companyValidation} from './company';
 import {dispatch, dispatchErrors} from './dispatch';
@@ -47,7 +47,6 @@ export const en = {
   /** By the name of the failed yup test. */
   validation: {
     ...commonValidation,
-    ...authValidation,
     ...companyValidation,
     ...ordersValidation,
     ...tripLogValidation,

@@ -16,7 +16,6 @@ export const reports = {
     rangeHint: 'Up to {{max}} months.',
     vehicle: 'Vehicle',
     allVehicles: 'All vehicles',
-    deletedVehicle: '{{model}} · deleted',
     tripCount: 'Trips',
     tripCountValue: '{{value}}',
     totalDistance: 'Total distance',

@@ -93,8 +93,6 @@ export const tripLog = {
       '{{entered}} is far from the expected {{expected}}. Saving it also changes the readings of later trips.',
     distance:
       '{{entered}} is very long for one trip. Saving it also changes the readings of later trips.',
-    cancel: 'Check again',
-    confirm: 'Save anyway',
   },
   deletion: {
     action: 'Delete trip',

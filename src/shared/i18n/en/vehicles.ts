@@ -18,7 +18,6 @@ export const vehicles = {
     title: 'Is this plate right?',
     message:
       'It is not in a usual form such as 12가3456 or 서울12바3456. For a temporary plate, save it anyway.',
-    confirm: 'Save anyway',
   },
   delete: 'Delete vehicle',
   deleteTitle: 'Delete {{plate}}?',
@@ -26,6 +25,7 @@ export const vehicles = {
     'Only a vehicle without trips this year can be deleted. You can still export its log for earlier years.',
   deleted: 'Deleted {{plate}}',
   inUse: 'In use',
+  deletedOption: '{{model}} · deleted',
   deletedFilter: 'Deleted',
   restore: 'Restore',
   restoreTitle: 'Restore {{plate}}?',

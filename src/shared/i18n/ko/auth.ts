@@ -81,5 +81,3 @@ export const auth = {
     done: '계정을 삭제했습니다',
   },
 };
-
-export const authValidation = {};

@@ -9,7 +9,6 @@ export const company = {
     title: '사업자등록번호가 맞나요?',
     message:
       '검증 숫자가 맞지 않는 번호입니다. 운행기록부에 인쇄되므로 사업자등록증과 비교해 주세요.',
-    confirm: '이대로 저장',
   },
   setup: {
     title: '회사 등록',
@@ -22,7 +21,7 @@ export const company = {
     hint: '업무용 주행 1 km마다 기사에게 정산하는 금액입니다.',
     unit: '원/km',
     perKm: '{{amount}}/km',
-    current: '이번 달 단가',
+    current: '{{month}} 단가',
     change: '단가 변경',
     month: '적용 월',
     newRate: '새 단가',
@@ -47,6 +46,10 @@ export const company = {
   },
   position: {
     label: '장소 이름',
+    findAddress: '주소 검색',
+    address: '주소',
+    search: '검색',
+    approximate: '근처까지만 찾았습니다. 지도를 움직여 위치를 맞춰 주세요.',
     notSet: '지정 안 함',
     remove: '삭제',
     removeTitle: '이 위치를 삭제할까요?',

@@ -1,5 +1,5 @@
 import type {en} from '../en';
-import {auth, authValidation} from './auth';
+import {auth} from './auth';
 import {common, commonErrors, commonValidation, navigation} from './common';
 import {company, companyErrors, companyValidation} from './company';
 import {dispatch, dispatchErrors} from './dispatch';
@@ -47,7 +47,6 @@ export const ko: typeof en = {
   },
   validation: {
     ...commonValidation,
-    ...authValidation,
     ...companyValidation,
     ...ordersValidation,
     ...tripLogValidation,

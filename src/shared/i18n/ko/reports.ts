@@ -16,7 +16,6 @@ export const reports = {
     rangeHint: '최대 {{max}}개월까지 선택할 수 있습니다.',
     vehicle: '차량',
     allVehicles: '전체 차량',
-    deletedVehicle: '{{model}} · 삭제된 차량',
     tripCount: '운행',
     tripCountValue: '{{value}}건',
     totalDistance: '총 주행거리',

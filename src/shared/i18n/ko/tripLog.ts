@@ -93,8 +93,6 @@ export const tripLog = {
       '{{entered}}는 예상한 값 {{expected}}와 크게 다릅니다. 저장하면 이후 운행의 계기판도 함께 바뀝니다.',
     distance:
       '{{entered}}는 한 번의 운행으로는 매우 긴 거리입니다. 저장하면 이후 운행의 계기판도 함께 바뀝니다.',
-    cancel: '다시 확인',
-    confirm: '이대로 저장',
   },
   deletion: {
     action: '운행 삭제',

@@ -18,7 +18,6 @@ export const vehicles = {
     title: '차량 번호가 맞나요?',
     message:
       '12가3456, 서울12바3456 같은 일반적인 형식이 아닙니다. 임시 번호판이라면 그대로 저장해 주세요.',
-    confirm: '이대로 저장',
   },
   delete: '차량 삭제',
   deleteTitle: '{{plate}} 차량을 삭제할까요?',
@@ -26,6 +25,7 @@ export const vehicles = {
     '올해 운행 기록이 없는 차량만 삭제할 수 있습니다. 지난해까지의 운행기록부는 계속 내보낼 수 있습니다.',
   deleted: '{{plate}} 차량을 삭제했습니다',
   inUse: '사용 중',
+  deletedOption: '{{model}} · 삭제된 차량',
   deletedFilter: '삭제한 차량',
   restore: '복원',
   restoreTitle: '{{plate}} 차량을 복원할까요?',

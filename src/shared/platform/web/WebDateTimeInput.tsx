@@ -1,4 +1,6 @@
 import {useTheme} from '@/shared/theme/ThemeProvider';
+import {cn} from '@gluestack-ui/utils/nativewind-utils';
+import {useState, type ChangeEvent, type FocusEvent} from 'react';
 import type {DateTimeInputProps} from '../components';
 
 export function WebDateTimeInput({
@@ -7,13 +9,26 @@ export function WebDateTimeInput({
   value,
   isInvalid,
   onChange,
+  onClear,
+  onIncomplete,
 }: DateTimeInputProps): React.JSX.Element {
   const {colorScheme} = useTheme();
+  // A partly typed value reads as empty text. Showing `value` in its place would undo the keystroke.
+  const [typedValue, setTypedValue] = useState<string | null>(null);
 
-  function handleChange({target}: React.ChangeEvent<HTMLInputElement>): void {
-    // A partly typed value reads as empty.
+  function handleChange({target}: ChangeEvent<HTMLInputElement>): void {
+    setTypedValue(target.value);
     if (target.value !== '') {
       onChange(target.value);
+    }
+  }
+
+  function handleBlur({target}: FocusEvent<HTMLInputElement>): void {
+    setTypedValue(null);
+    if (target.validity.badInput) {
+      onIncomplete?.();
+    } else if (target.value === '') {
+      onClear?.();
     }
   }
 
@@ -22,11 +37,15 @@ export function WebDateTimeInput({
       type={mode}
       aria-label={label}
       aria-invalid={isInvalid}
-      value={value ?? ''}
+      value={typedValue ?? value ?? ''}
       max={mode === 'date' ? '2099-12-31' : undefined}
       onChange={handleChange}
+      onBlur={handleBlur}
       style={{colorScheme}}
-      className={`h-12 w-full min-w-0 rounded-xl border bg-card px-3.5 font-sans text-base text-foreground outline-none focus:border-brand ${isInvalid ? 'border-error' : 'border-outline'}`}
+      className={cn(
+        'h-12 w-full min-w-0 rounded-xl border bg-card px-3.5 font-sans text-base text-foreground outline-none focus-within:border-brand',
+        isInvalid ? 'border-error' : 'border-outline',
+      )}
     />
   );
 }

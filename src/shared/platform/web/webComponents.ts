@@ -1,8 +1,10 @@
 import type {PlatformComponents} from '../components';
 import {WebDateTimeInput} from './WebDateTimeInput';
 import {WebMapFrame} from './WebMapFrame';
+import {WebUnloadGuard} from './WebUnloadGuard';
 
 export const webComponents: PlatformComponents = {
   DateTimeInput: WebDateTimeInput,
   MapFrame: WebMapFrame,
+  UnloadGuard: WebUnloadGuard,
 };

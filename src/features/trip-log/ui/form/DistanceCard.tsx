@@ -7,8 +7,16 @@ import {useTranslation} from 'react-i18next';
 import {ENTRY_MODES, type TripCreateInput} from '../../model/tripCreateForm';
 import {ReadingFields} from './ReadingFields';
 
+interface DistanceCardProps {
+  vehicle: Vehicle;
+  onSubmit(): unknown;
+}
+
 /** Takes a forgotten trip's distance, or its two readings. */
-export function DistanceCard({vehicle}: {vehicle: Vehicle}): React.JSX.Element {
+export function DistanceCard({
+  vehicle,
+  onSubmit,
+}: DistanceCardProps): React.JSX.Element {
   const {t} = useTranslation();
   const {control} = useFormContext<TripCreateInput>();
   const entryMode = useWatch({control, name: 'entryMode'});
@@ -39,9 +47,10 @@ export function DistanceCard({vehicle}: {vehicle: Vehicle}): React.JSX.Element {
           label={t('tripLog.fields.distanceKm')}
           inputMode="decimal"
           unit="km"
+          onSubmitEditing={onSubmit}
         />
       ) : (
-        <ReadingFields />
+        <ReadingFields onSubmit={onSubmit} />
       )}
     </Card>
   );

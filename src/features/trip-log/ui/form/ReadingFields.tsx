@@ -4,7 +4,11 @@ import {Input} from '@/shared/ui/Input';
 import {Text} from '@/shared/ui/Text';
 import {subtractKm} from '@domain/geo/tenths';
 import {parseNumber} from '@domain/text/normalizeText';
-import {useController, type UseControllerReturn} from 'react-hook-form';
+import {
+  useController,
+  useFormContext,
+  type UseControllerReturn,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {EnteredReadings, TripFormInput} from '../../model/tripForm';
@@ -16,16 +20,20 @@ interface ReadingInputProps extends UseControllerReturn<
   ReadingName
 > {
   label: string;
+  returnKeyType?: 'next';
+  onSubmitEditing(): unknown;
 }
 
 function ReadingInput({
   label,
   field,
   fieldState,
+  ...inputProps
 }: ReadingInputProps): React.JSX.Element {
   return (
     <Field label={label} className="flex-1">
       <Input
+        {...inputProps}
         ref={field.ref}
         label={label}
         value={field.value}
@@ -40,8 +48,13 @@ function ReadingInput({
 }
 
 /** The two readings side by side, above their error or the distance between them. */
-export function ReadingFields(): React.JSX.Element {
+export function ReadingFields({
+  onSubmit,
+}: {
+  onSubmit(): unknown;
+}): React.JSX.Element {
   const {t} = useTranslation();
+  const {setFocus} = useFormContext<TripFormInput>();
   const start = useController<TripFormInput, ReadingName>({
     name: 'odometerStartKm',
     rules: {deps: 'odometerEndKm'},
@@ -61,10 +74,13 @@ export function ReadingFields(): React.JSX.Element {
         <ReadingInput
           {...start}
           label={t('tripLog.fields.manualOdometerStartKm')}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('odometerEndKm')}
         />
         <ReadingInput
           {...end}
           label={t('tripLog.fields.manualOdometerEndKm')}
+          onSubmitEditing={onSubmit}
         />
       </View>
       {error?.message ? (

@@ -1,5 +1,6 @@
 import {FormSelectField} from '@/shared/form/FormFields';
 import {FormScreen} from '@/shared/form/FormScreen';
+import {SubmitWarningSheet} from '@/shared/form/SubmitWarningSheet';
 import {Card} from '@/shared/ui/Card';
 import type {Vehicle} from '@domain/model/vehicle';
 import {FormProvider} from 'react-hook-form';
@@ -7,7 +8,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useTripCreateForm} from '../../model/useTripCreateForm';
 import {DistanceCard} from './DistanceCard';
-import {ImplausibleValueSheet} from './ImplausibleValueSheet';
 import {NoteCard} from './NoteCard';
 import {PurposeCard} from './PurposeCard';
 import {TimeFields} from './TimeFields';
@@ -43,13 +43,11 @@ export function TripCreateForm({
           </View>
           <TimeFields />
         </Card>
-        <DistanceCard vehicle={selectedVehicle} />
+        <DistanceCard vehicle={selectedVehicle} onSubmit={submission.submit} />
         <PurposeCard />
         <NoteCard />
       </FormScreen>
-      {submission.confirmation && (
-        <ImplausibleValueSheet {...submission.confirmation} />
-      )}
+      <SubmitWarningSheet submission={submission} />
     </FormProvider>
   );
 }

@@ -1,5 +1,6 @@
 import type {LocalTrip} from '@/entities/trip/model/applyPendingOperations';
 import {FormScreen} from '@/shared/form/FormScreen';
+import {SubmitWarningSheet} from '@/shared/form/SubmitWarningSheet';
 import {Card} from '@/shared/ui/Card';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Notice} from '@/shared/ui/Notice';
@@ -15,7 +16,6 @@ import {useTripEditForm} from '../../model/useTripEditForm';
 import {OdometerIssueNotices} from '../OdometerIssueNotices';
 import {TripHistory} from '../TripHistory';
 import {TripOverviewCard} from '../TripOverviewCard';
-import {ImplausibleValueSheet} from './ImplausibleValueSheet';
 import {NoteCard} from './NoteCard';
 import {PurposeCard} from './PurposeCard';
 import {ReadingFields} from './ReadingFields';
@@ -71,7 +71,7 @@ export function TripEditForm({
         <TripOverviewCard trip={trip} />
         <PurposeCard hint={getPurposeHint(t, trip, purpose)} />
         <Card className="gap-3">
-          <ReadingFields />
+          <ReadingFields onSubmit={submission.submit} />
           {trip.isPending && (
             <Notice
               tone="warning"
@@ -98,9 +98,7 @@ export function TripEditForm({
         </Card>
         {trip.status === 'edited' && <TripHistory trip={trip} />}
       </FormScreen>
-      {submission.confirmation && (
-        <ImplausibleValueSheet {...submission.confirmation} />
-      )}
+      <SubmitWarningSheet submission={submission} />
     </FormProvider>
   );
 }

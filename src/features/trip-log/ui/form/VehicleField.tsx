@@ -1,3 +1,4 @@
+import {toVehicleOption} from '@/entities/vehicle/model/toVehicleOption';
 import {useVehiclesIncludingDeleted} from '@/entities/vehicle/model/useVehicles';
 import {FormSelectField} from '@/shared/form/FormFields';
 import {useFormContext} from 'react-hook-form';
@@ -18,11 +19,7 @@ export function VehicleField(props: VehicleFieldProps): React.JSX.Element {
     .filter(
       ({id, deleted}) => !deleted || id === formState.defaultValues?.vehicleId,
     )
-    .map(({id, plate, model}) => ({
-      value: id,
-      label: plate,
-      description: model,
-    }));
+    .map(vehicle => toVehicleOption(t, vehicle));
   return (
     <FormSelectField
       {...props}

@@ -1,6 +1,6 @@
 import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
+import {MonthStepper} from '@/shared/ui/MonthStepper';
 import {Select} from '@/shared/ui/Select';
-import {MonthStepper} from '@/shared/ui/Stepper';
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
