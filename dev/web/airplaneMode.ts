@@ -11,14 +11,19 @@ export interface AirplaneMode {
 
 /** Callables use fetch; Firestore's transactions use XMLHttpRequest, even while its network is disabled. */
 function blockRequestsWhile(isBlocked: () => boolean): void {
-  // A request for a blob that does not exist fails as one without a network does.
-  const failingUrl = `blob:${location.origin}/airplane-mode`;
   const fetchOnline = window.fetch.bind(window);
   window.fetch = (input, init) =>
-    fetchOnline(isBlocked() ? failingUrl : input, init);
+    isBlocked()
+      ? Promise.reject(new TypeError('airplane mode is enabled'))
+      : fetchOnline(input, init);
   window.XMLHttpRequest = class extends XMLHttpRequest {
-    override open(method: string, url: string | URL): void {
-      super.open(method, isBlocked() ? failingUrl : url);
+    override send(body?: XMLHttpRequestBodyInit): void {
+      if (!isBlocked()) {
+        return super.send(body);
+      }
+      // A request without a network ends in the DONE state with status 0.
+      Object.defineProperty(this, 'readyState', {value: this.DONE});
+      setTimeout(() => this.dispatchEvent(new Event('readystatechange')));
     }
   };
 }
