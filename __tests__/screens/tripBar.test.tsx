@@ -58,6 +58,17 @@ it('says that an admin must add a vehicle if there is none', async () => {
   expect(await app.findByText(/once an admin has added one/)).toBeOnTheScreen();
 });
 
+it('leads an admin to the vehicle form if there is no vehicle', async () => {
+  await updateStoredDocument('vehicles', vehicle.id, {deleted: true});
+  await launchAs(admin);
+  await app.openSection(/Today/);
+
+  await app.press('Start trip');
+  await app.press('Add vehicle');
+
+  expect(await app.findByLabelText('Model')).toBeOnTheScreen();
+});
+
 it('lets an admin start from the notification while another screen is open', async () => {
   await launchAs(admin);
   await app.findByRole('button', {name: 'Open menu'});

@@ -1,5 +1,8 @@
 import {useVehicles} from '@/entities/vehicle/model/useVehicles';
+import {useMembership} from '@/shared/auth/useSession';
 import {formatKm} from '@/shared/i18n/formatters';
+import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
+import {Button} from '@/shared/ui/Button';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Sheet} from '@/shared/ui/Sheet';
@@ -21,18 +24,30 @@ export function VehiclePickerSheet({
   onClose,
 }: VehiclePickerSheetProps): React.JSX.Element {
   const {t} = useTranslation();
+  const openScreen = useOpenScreen();
+  const isAdmin = useMembership().member.role === 'admin';
   const vehiclesQuery = useVehicles();
   const vehicles = vehiclesQuery.data ?? [];
   const sheetProps = {title: t('tracking.vehicle.choose'), icon: Car, onClose};
+
+  function openVehicleForm(): void {
+    onClose();
+    openScreen('VehicleCreate');
+  }
 
   if (vehicles.length === 0) {
     return (
       <Sheet {...sheetProps}>
         <QueryView query={vehiclesQuery}>
           {() => (
-            <Text className="pb-2 text-foregroundMuted">
-              {t('tracking.vehicle.empty')}
-            </Text>
+            <>
+              <Text className="text-foregroundMuted">
+                {t('tracking.vehicle.empty')}
+              </Text>
+              {isAdmin && (
+                <Button title={t('vehicles.add')} onPress={openVehicleForm} />
+              )}
+            </>
           )}
         </QueryView>
       </Sheet>

@@ -12,6 +12,7 @@ import {clamp} from 'es-toolkit';
 import {useMemo, type PropsWithChildren} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {selectFitPositions} from '../model/selectFitPositions';
 
 /** What the header, the progress, the next stop and the trip bar need. The map takes the rest. */
 const RESERVED_HEIGHT = 560;
@@ -63,6 +64,9 @@ export function RouteMap({
         {...scene}
         markers={fix ? [...scene.markers, buildOwnMarker(fix)] : scene.markers}
         fitKey={`${route.id}/${fullScreen.isOpen}`}
+        fitPositions={
+          fullScreen.isOpen ? undefined : selectFitPositions(route.stops, fix)
+        }
         fullScreen={fullScreen}
         className="flex-1"
         onStopPress={([stopId]) => onStopPress(stopId)}

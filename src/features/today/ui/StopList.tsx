@@ -46,8 +46,8 @@ export function StopList({
 
   return (
     <FlatList
-      // A new list starts at the top, where the summary appears.
-      key={`${route.id}/${route.status}`}
+      // A new list starts at the top, where the next stop or the summary appears.
+      key={`${route.id}/${nextStop?.id}`}
       data={[...pendingStops, ...completedStops]}
       keyExtractor={stop => stop.id}
       renderItem={({item}) => renderStop(item)}
