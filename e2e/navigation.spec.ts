@@ -20,13 +20,17 @@ test('a reload keeps the screen', async () => {
   await expect(page.getByRole('heading', {name: 'Add vehicle'})).toBeVisible();
 });
 
-test('closing the tab asks about typed text', async () => {
-  await page.getByLabel('Model').pressSequentially('Ray');
-  const dialog = page.waitForEvent('dialog');
+test('a reload asks about typed text', async () => {
+  const dialogTypes = [];
+  page.on('dialog', dialog => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+  await page.getByLabel('Model').pressSequentially('Porter');
 
-  await page.close({runBeforeUnload: true});
+  await page.reload();
 
-  expect((await dialog).type()).toBe('beforeunload');
+  expect(dialogTypes).toEqual(['beforeunload']);
 });
 
 test('Escape closes a dialog', async () => {

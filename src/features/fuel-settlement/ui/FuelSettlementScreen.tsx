@@ -54,6 +54,7 @@ export function FuelSettlementScreen(): React.JSX.Element {
               value={month}
               max={currentMonth}
               onChange={setMonth}
+              className="lg:w-64"
             />
             <UnsyncedTripsNotice />
             {hasRows && (

@@ -30,17 +30,6 @@ export function TripExportScreen(): React.JSX.Element {
   return (
     <Screen title={t('reports.tripExport.title')}>
       <ScrollContent>
-        <Card className="flex-row items-center gap-3">
-          <IconBox icon={FileSpreadsheet} tone="success" />
-          <View className="flex-1">
-            <Text className="font-bold">
-              {t('reports.tripExport.formName')}
-            </Text>
-            <Text className="text-sm text-foregroundMuted">
-              {t('reports.tripExport.formDescription')}
-            </Text>
-          </View>
-        </Card>
         <UnsyncedTripsNotice />
         <Card className="gap-3">
           <PeriodFields
@@ -71,6 +60,17 @@ export function TripExportScreen(): React.JSX.Element {
             message={t('reports.tripExport.partial')}
           />
         )}
+        <Card className="flex-row items-center gap-3">
+          <IconBox icon={FileSpreadsheet} tone="success" />
+          <View className="flex-1">
+            <Text className="font-bold">
+              {t('reports.tripExport.formName')}
+            </Text>
+            <Text className="text-sm text-foregroundMuted">
+              {t('reports.tripExport.formDescription')}
+            </Text>
+          </View>
+        </Card>
       </ScrollContent>
       <BottomBar>
         <Button
