@@ -56,6 +56,25 @@ test('a closed dialog returns the focus to its button', async () => {
   await expect(button).toBeFocused();
 });
 
+test('going back returns the focus to the row that was opened', async () => {
+  await page.goto('/vehicles');
+  const row = page.getByRole('button', {name: /12가3456/});
+  await row.press('Enter');
+
+  await page.getByRole('button', {name: 'Back'}).press('Enter');
+
+  await expect(row).toBeFocused();
+});
+
+test('a time window without AM or PM is reported as incomplete', async () => {
+  await page.goto('/orders/new');
+
+  await page.locator('input[type=time]').first().pressSequentially('0930');
+  await page.locator('input[type=time]').last().focus();
+
+  await expect(page.getByText('Fill in every part.')).toBeVisible();
+});
+
 test('the focused field stays visible when an on-screen keyboard shrinks the window', async () => {
   await page.setViewportSize({width: 390, height: 844});
   await page.getByRole('textbox', {name: 'Distance'}).click();

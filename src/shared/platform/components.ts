@@ -34,6 +34,8 @@ export interface PlatformComponents {
   MapFrame: ComponentType<MapFrameProps>;
   /** While it is mounted, a browser asks before it reloads or closes the page. Absent on a phone. */
   UnloadGuard?: ComponentType;
+  /** Returns the keyboard focus to where it was when the user comes back to its screen. Absent on a phone. */
+  FocusRestorer?: ComponentType;
 }
 
 export const [PlatformComponentsContext, usePlatformComponents] =

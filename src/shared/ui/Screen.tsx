@@ -1,4 +1,5 @@
 import {ConnectionBanner} from '@/shared/connection/ConnectionBanner';
+import {usePlatformComponents} from '@/shared/platform/components';
 import type {PropsWithChildren} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
@@ -8,12 +9,14 @@ export function Screen({
   children,
   ...headerProps
 }: PropsWithChildren<ScreenHeaderProps>): React.JSX.Element {
+  const {FocusRestorer} = usePlatformComponents();
   return (
     // Android draws edge to edge, so it needs the padding as iOS does.
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <ScreenHeader {...headerProps} />
       <ConnectionBanner />
       <View className="flex-1">{children}</View>
+      {FocusRestorer && <FocusRestorer />}
     </KeyboardAvoidingView>
   );
 }

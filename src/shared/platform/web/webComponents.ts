@@ -1,5 +1,6 @@
 import type {PlatformComponents} from '../components';
 import {WebDateTimeInput} from './WebDateTimeInput';
+import {WebFocusRestorer} from './WebFocusRestorer';
 import {WebMapFrame} from './WebMapFrame';
 import {WebUnloadGuard} from './WebUnloadGuard';
 
@@ -7,4 +8,5 @@ export const webComponents: PlatformComponents = {
   DateTimeInput: WebDateTimeInput,
   MapFrame: WebMapFrame,
   UnloadGuard: WebUnloadGuard,
+  FocusRestorer: WebFocusRestorer,
 };
