@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const aliases = require('./aliases');
 
 const ESM_PACKAGES = [
@@ -48,6 +49,9 @@ const commonOptions = {
 module.exports = {
   testTimeout: 120_000,
   watchman: false,
+  // The workers share one set of emulators. Screen tests retain memory, so a large worker is replaced.
+  maxWorkers: Math.min(Math.max(2, availableParallelism() - 1), 4),
+  workerIdleMemoryLimit: '1GB',
   // The process does not end by itself after a test has cut the Firebase SDK's connections.
   forceExit: true,
   projects: [
