@@ -6,7 +6,7 @@ import {createReportCompany} from '@tests/support/reportCompany';
 let taxForm;
 
 // With 3 trips in a month (2 business, 1 commute), export the month.
-beforeAll(async () => {
+beforeEach(async () => {
   const {admin, saveTrips} = await createReportCompany();
   const monthStartAt = toEpochMs(`${toKstMonth(Date.now())}-01`);
   await saveTrips(

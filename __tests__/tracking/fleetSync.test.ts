@@ -23,6 +23,9 @@ async function queueTripOffline(driver, vehicle, startedAt) {
     phone: null,
   });
   registerCleanup(services.dispose);
+  await waitUntil(() =>
+    expect(services.currentUser.store.getState()).not.toBeNull(),
+  );
   await services.outbox.enqueue({
     name: 'finishTrip',
     payload: {
