@@ -6,6 +6,8 @@ import {hasStreets, type TileMetadata} from './basemap/tileMetadata';
 const MAX_STREET_FIT_ZOOM = 15.5;
 /** Closer than this, an archive without streets shows no landmark. */
 const MAX_OVERVIEW_FIT_ZOOM = 12.5;
+/** A lone pin needs a wider view, so that a district's name is beside it. */
+const OVERVIEW_POINT_ZOOM = 11;
 /** Leaves room for labels and the floating controls. A small map uses the ratio instead. */
 const MAX_MARGIN_PX = 72;
 const MAX_MARGIN_RATIO = 0.18;
@@ -53,14 +55,19 @@ function isInView(
   );
 }
 
+function getMaxFitZoom(bounds: Bounds, tileMetadata: TileMetadata): number {
+  if (hasStreets(tileMetadata)) {
+    return MAX_STREET_FIT_ZOOM;
+  }
+  const isPoint = bounds.west === bounds.east && bounds.south === bounds.north;
+  return isPoint ? OVERVIEW_POINT_ZOOM : MAX_OVERVIEW_FIT_ZOOM;
+}
+
 /** Keeps the fit target in view until the user moves the map. */
 export function createCamera(
   map: MapLibreMap,
   tileMetadata: TileMetadata,
 ): Camera {
-  const maxZoom = hasStreets(tileMetadata)
-    ? MAX_STREET_FIT_ZOOM
-    : MAX_OVERVIEW_FIT_ZOOM;
   let target: FitTarget = {bounds: null, key: ''};
   let padding: MapPadding = {top: 0, right: 0, bottom: 0, left: 0};
   let isFollowing = true;
@@ -71,7 +78,7 @@ export function createCamera(
       const {west, south, east, north} = target.bounds;
       map.fitBounds([west, south, east, north], {
         padding: fitPadding,
-        maxZoom,
+        maxZoom: getMaxFitZoom(target.bounds, tileMetadata),
         animate,
         linear: true,
       });
