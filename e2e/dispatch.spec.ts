@@ -1,5 +1,7 @@
+import {buildOrder} from '@dev/fixtures/builders';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {saveReadyOrders} from '@dev/fixtures/saveReadyOrders';
+import {saveDocuments} from '@tests/support/database';
 import {deleteStoredDocuments} from '@tests/support/deleteStoredDocuments';
 import {createTestCompany} from '@tests/support/testCompany';
 import {range} from 'es-toolkit';
@@ -170,4 +172,35 @@ test('an invalid date in the URL shows today', async ({openApp}) => {
   const page = await openApp({user: admin, path: '/dispatch?date=2027-13-45'});
 
   await expect(page.getByText('Working today')).toBeVisible();
+});
+
+test.describe('after a geocoding request has failed', () => {
+  let page;
+
+  test.beforeEach(async ({openApp}) => {
+    const {admin, company} = await createTestCompany();
+    page = await openApp({user: admin});
+    await page.route('**/api', route =>
+      route.fulfill({status: 500, json: {error: {status: 'INTERNAL'}}}),
+    );
+    await saveDocuments('orders', [
+      buildOrder({companyId: company.id}),
+      buildOrder({companyId: company.id, status: 'new', lat: null, lng: null}),
+    ]);
+    await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  });
+
+  test('the ready orders can be dispatched', async () => {
+    await expect(
+      page.getByRole('button', {name: 'Auto dispatch'}),
+    ).toBeEnabled();
+  });
+
+  test('a retry finishes the geocoding', async () => {
+    await page.unroute('**/api');
+
+    await page.getByRole('button', {name: 'Try again'}).click();
+
+    await expect(page.getByText('Finding addresses')).toBeHidden();
+  });
 });
