@@ -113,6 +113,16 @@ describe('before dispatch', () => {
     expect(await app.findByText('00:07 +1d')).toBeOnTheScreen();
   });
 
+  it('marks a stop at which the driver waits for the time window', async () => {
+    const board = await createTestBoard({driverCount: 1});
+    await board.addOrder('A', {windowStart: '14:00'});
+    const app = await openBoard(board);
+
+    await app.press('Auto dispatch');
+
+    expect(await app.findByText('Waits')).toBeOnTheScreen();
+  });
+
   it('marks a stop whose ETA is after its time window', async () => {
     const board = await createTestBoard({driverCount: 1});
     await board.addOrder('A', {northM: 4999, windowEnd: '09:00'});

@@ -22,7 +22,7 @@ export function buildSeedOrders(companyId: string): Order[] {
       phoneNumber: `010-0000-${1001 + index}`,
       instructions: INSTRUCTIONS[index % INSTRUCTIONS.length],
       // Without an end, no stop is late when the seed is dispatched in the evening.
-      ...(index % 8 === 1 && {windowStart: '10:00'}),
+      ...(index % 8 === 1 && {windowStart: '09:00'}),
     }),
   );
   const orderWithoutLocation = buildOrder({

@@ -14,6 +14,8 @@ export interface BoardStop extends DeliveryDetails, Position {
   seq: number | null;
   eta: EpochMs | null;
   latenessMs: number;
+  /** The driver arrives before `windowStart` and waits for it. */
+  isEarly: boolean;
   requiresPickup: boolean;
   status: StopStatus;
 }

@@ -12,6 +12,7 @@ import {
 } from '@domain/dispatch/board/routeStops';
 import {computeLatenessMs} from '@domain/dispatch/schedule';
 import type {RouteStop} from '@domain/model/route';
+import {toEpochMs} from '@domain/time/kst';
 import type {EpochMs} from '@domain/time/units';
 import {pick, union} from 'es-toolkit';
 import type {BoardColumn, BoardStop, ColumnStatus} from './boardColumn';
@@ -32,6 +33,9 @@ function convertRouteStop(stop: RouteStop): BoardStop {
     latenessMs: isPending(stop)
       ? computeLatenessMs(stop, stop.serviceDate, stop.eta)
       : 0,
+    isEarly:
+      stop.windowStart !== null &&
+      stop.eta === toEpochMs(stop.serviceDate, stop.windowStart),
   };
 }
 
@@ -50,6 +54,7 @@ function buildUnassignedColumn(orders: readonly LocatedOrder[]): BoardColumn {
       seq: null,
       eta: null,
       latenessMs: 0,
+      isEarly: false,
       requiresPickup: false,
       status: 'pending',
     })),

@@ -69,6 +69,7 @@ export const dispatch = {
     assignAll: 'Assign all unassigned orders',
   },
   stop: {
+    early: 'Waits',
     late: 'Late',
     lateBy: '{{minutes, number}} min late',
     pickup: 'Pickup',

@@ -69,6 +69,7 @@ export const dispatch = {
     assignAll: '미배차 주문 모두 배정하기',
   },
   stop: {
+    early: '대기',
     late: '지연',
     lateBy: '{{minutes, number}}분 지연',
     pickup: '상차',

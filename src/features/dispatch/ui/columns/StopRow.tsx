@@ -50,6 +50,7 @@ function StopTiming({stop}: {stop: BoardStop}): React.JSX.Element {
   return (
     <>
       {stop.requiresPickup && <Tag text={t('dispatch.stop.pickup')} />}
+      {stop.isEarly && <Tag text={t('dispatch.stop.early')} tone="warning" />}
       {isLate && <Tag text={t('dispatch.stop.late')} tone="error" />}
       {stop.eta !== null && (
         <Text
