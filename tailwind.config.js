@@ -29,12 +29,15 @@ module.exports = {
         ]),
       ),
     },
-    fontFamily: {
-      sans: platformSelect({
-        ios: 'Pretendard',
-        android: 'Pretendard',
-        default: "'Pretendard Variable', sans-serif",
-      }),
+    // NativeWind's preset extends `sans` with the system font, which only another extension overrides.
+    extend: {
+      fontFamily: {
+        sans: platformSelect({
+          ios: 'Pretendard',
+          android: 'Pretendard',
+          default: "'Pretendard Variable', sans-serif",
+        }),
+      },
     },
     fontSize: {
       xs: ['12px', '16px'],
