@@ -2,9 +2,9 @@ import {parseGeocoderUrl} from '@functions/geocoding/parseGeocoderUrl';
 import {existsSync} from 'node:fs';
 import {copyFile, mkdir, readFile, rm} from 'node:fs/promises';
 import {parseEnv} from 'node:util';
-import {build} from 'vite';
 import {runCommand} from '../process/runCommand';
 import {bundleFunctions} from './bundleFunctions';
+import {importVite} from './importVite';
 
 // Each function writes one production bundle under dist/ and returns the paths of its sources.
 
@@ -18,6 +18,7 @@ const HERMES_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
 
 export async function buildWeb(): Promise<string[]> {
   const sourcePaths: string[] = [];
+  const {build} = await importVite();
   await build({
     logLevel: 'error',
     plugins: [
@@ -76,5 +77,8 @@ export async function buildPhoneBundle(
     `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`,
     ['-w', '-emit-binary', '-out', `dist/${platform}/index.hbc`, bundlePath],
   );
-  return JSON.parse(await readFile(sourceMapPath, 'utf8')).sources;
+  const sourceMap: {sections: {map: {sources: string[]}}[]} = JSON.parse(
+    await readFile(sourceMapPath, 'utf8'),
+  );
+  return sourceMap.sections.flatMap(section => section.map.sources);
 }

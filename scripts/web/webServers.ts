@@ -1,8 +1,9 @@
 import {getLoopbackUrl, LOOPBACK_HOST, type Ports} from '@dev/emulators/ports';
 import path from 'node:path';
-import {build, createServer, preview, type InlineConfig} from 'vite';
+import type {InlineConfig} from 'vite';
 import {hosting} from '../../firebase.json';
 import {generateAssets} from '../assets/generateAssets';
+import {importVite} from '../bundling/importVite';
 import {registerShutdownTask} from '../process/runScript';
 
 // Both servers use the development entry point, which talks to the emulators.
@@ -28,6 +29,7 @@ function getHostingHeaders(ports: Ports): Record<string, string> {
 /** Serves the sources with hot reloading until the script ends. */
 export async function serveWebSources(ports: Ports): Promise<void> {
   await generateAssets();
+  const {createServer} = await importVite();
   const server = await createServer({
     ...DEV_ENTRY_CONFIG,
     server: {host: LOOPBACK_HOST, port: ports.web, strictPort: true},
@@ -43,6 +45,7 @@ export async function serveWebBuild(ports: Ports): Promise<void> {
     ...DEV_ENTRY_CONFIG,
     build: {outDir: path.resolve(`dist/web-${ports.web}`)},
   };
+  const {build, preview} = await importVite();
   await build(config);
   const server = await preview({
     ...config,
