@@ -1,18 +1,19 @@
 import {connectAdminSdk} from '@dev/emulators/connectAdminSdk';
-import {getLoopbackUrl, LOOPBACK_HOST} from '@dev/emulators/ports';
+import {getLoopbackUrl} from '@dev/emulators/ports';
 import {readDevPorts} from '@dev/emulators/readPorts';
 import {TEST_LOGINS, TEST_PASSWORD} from '@dev/fixtures/testLogins';
 import {seedCompany} from '@dev/seed/seedCompany';
 import {getCollection, readDocuments} from '@functions/database/database';
 import path from 'node:path';
 import {startEmulators} from './emulators/startEmulators';
+import {METRO_PORT, startMetro} from './native/startMetro';
 import {requireFreePorts} from './process/prerequisites';
 import {runScript, waitForInterrupt} from './process/runScript';
-import {startServerProcess} from './process/startServerProcess';
 import {serveWebSources} from './web/webServers';
 
-const DATA_DIRECTORY = path.resolve('.dev-data');
-const METRO_PORT = Number(process.env.RCT_METRO_PORT ?? 8081);
+const DATA_DIRECTORY = path.resolve(
+  process.env.GILOG_DEV_DATA_DIRECTORY ?? '.dev-data',
+);
 
 async function seedEmptyDatabase(): Promise<void> {
   const companies = await readDocuments(getCollection('companies').limit(1));
@@ -55,17 +56,7 @@ runScript(async () => {
   await Promise.all([
     seedEmptyDatabase(),
     serveWebSources(ports),
-    startServerProcess({
-      command: 'react-native',
-      args: [
-        'start',
-        '--no-interactive',
-        `--host=${LOOPBACK_HOST}`,
-        `--port=${METRO_PORT}`,
-      ],
-      readyText: 'Dev server ready',
-      logFile: path.join(logDirectory, 'metro.log'),
-    }),
+    startMetro(ports, path.join(logDirectory, 'metro.log')),
   ]);
 
   printInstructions(getLoopbackUrl(ports.web), logDirectory);
