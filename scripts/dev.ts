@@ -7,7 +7,10 @@ import {getCollection, readDocuments} from '@functions/database/database';
 import path from 'node:path';
 import {startEmulators} from './emulators/startEmulators';
 import {METRO_PORT, startMetro} from './native/startMetro';
-import {requireFreePorts} from './process/prerequisites';
+import {
+  requireEmulatorCommands,
+  requireFreePorts,
+} from './process/prerequisites';
 import {runScript, waitForInterrupt} from './process/runScript';
 import {serveWebSources} from './web/webServers';
 
@@ -46,6 +49,7 @@ ${logins.join('\n')}
 }
 
 runScript(async () => {
+  requireEmulatorCommands();
   const ports = readDevPorts();
   await requireFreePorts([ports.web, METRO_PORT]);
 

@@ -2,7 +2,10 @@ import {getMetadataEnvironment} from '@dev/emulators/metadataEnvironment';
 import {EMULATOR_PROJECT_ID, type Ports} from '@dev/emulators/ports';
 import {rm} from 'node:fs/promises';
 import {bundleFunctions} from '../bundling/bundleFunctions';
-import {requireCommand, requireFreePorts} from '../process/prerequisites';
+import {
+  requireEmulatorCommands,
+  requireFreePorts,
+} from '../process/prerequisites';
 import {registerShutdownTask} from '../process/runScript';
 import {startServerProcess} from '../process/startServerProcess';
 import {writeEmulatorFiles} from './writeEmulatorFiles';
@@ -19,8 +22,7 @@ export async function startEmulators(
   ports: Ports,
   dataDirectory?: string,
 ): Promise<string> {
-  requireCommand('java', 'Java 17 or later');
-  requireCommand('firebase', 'the Firebase CLI');
+  requireEmulatorCommands();
   await requireFreePorts(
     Object.values(ports).filter(port => port !== ports.web),
   );

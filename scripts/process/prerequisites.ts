@@ -5,10 +5,15 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function requireCommand(command: string, description: string): void {
+function requireCommand(command: string, description: string): void {
   if (!which.sync(command, {nothrow: true})) {
     throw new Error(`"${command}" is not on PATH: install ${description}.`);
   }
+}
+
+export function requireEmulatorCommands(): void {
+  requireCommand('java', 'Java 17 or later');
+  requireCommand('firebase', 'the Firebase CLI');
 }
 
 export function findChromiumPath(): string {
