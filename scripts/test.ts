@@ -1,5 +1,6 @@
 import {readTestPorts} from '@dev/emulators/readPorts';
 import {assertIndexesDeclared} from './emulators/assertIndexesDeclared';
+import {runJest} from './emulators/runJest';
 import {startEmulators} from './emulators/startEmulators';
 import {findChromiumPath} from './process/prerequisites';
 import {runCommand} from './process/runCommand';
@@ -12,7 +13,7 @@ runScript(async () => {
 
   const ports = readTestPorts();
   await startEmulators(ports);
-  await runCommand('jest', []);
+  await runJest();
 
   await serveWebBuild(ports);
   await runCommand('playwright', ['test', '--project=e2e']);

@@ -34,10 +34,12 @@ export async function launchApp({user, device: existingDevice} = {}) {
     await fireEvent.changeText(input, text);
   }
 
-  /** Opens the drawer and presses one of its items. */
+  /**
+   * Presses an item of the closed drawer. Under Jest an animated prop updates only on a render, so a
+   * drawer that had finished opening would keep hiding the screen after it closed.
+   */
   async function openSection(name, role = 'link') {
-    await press('Open menu');
-    // The drawer is revealed by an animated prop, which does not update under Jest.
+    await queries.findAllByRole('button', {name: 'Open menu'});
     await fireEvent.press(
       await queries.findByRole(role, {name, includeHiddenElements: true}),
     );

@@ -10,14 +10,11 @@ import {
   getReactNativePersistence,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
-import {setLogLevel} from 'firebase/firestore';
 import {registerCleanup} from './cleanup';
 import {TEST_PORTS} from './emulators';
+import {recoverCorruptStreams} from './listenStreamRecovery';
 
 export const TEST_WEB_URL = 'https://gilog.example.com';
-
-// Firestore logs each failed connection, which the offline tests cause on purpose.
-setLogLevel('silent');
 
 /** Returns a phone with fake adapters, or a browser if `isPhone` is false. Its storage outlives an app process. */
 export async function createTestDevice({isPhone = true, language = 'en'} = {}) {
@@ -60,6 +57,7 @@ export async function startRuntime(device, user) {
     getReactNativePersistence(platform.storage),
     platform.device.getDeviceId(),
   );
+  const stopRecovery = recoverCorruptStreams(firebase.firestore);
   const runtime = createAppRuntime({
     firebase,
     webUrl: TEST_WEB_URL,
@@ -68,6 +66,7 @@ export async function startRuntime(device, user) {
   });
   const kill = once(async () => {
     processLifetime.abort();
+    stopRecovery();
     runtime.dispose();
     await deleteApp(firebase.app);
   });

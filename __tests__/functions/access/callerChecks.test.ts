@@ -142,6 +142,7 @@ it.each([
     'admin',
     [
       'updateCompany',
+      'findAddress',
       'setDepot',
       'setFuelRate',
       'issueInvite',

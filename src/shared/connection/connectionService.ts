@@ -31,7 +31,7 @@ export function isOnline(state: ConnectionState): boolean {
 }
 
 /** Firestore would otherwise wait out its backoff, which grows to a minute. */
-async function reconnectFirestore(firestore: Firestore): Promise<void> {
+export async function reconnectFirestore(firestore: Firestore): Promise<void> {
   await disableNetwork(firestore);
   await enableNetwork(firestore);
 }
