@@ -4,6 +4,7 @@ import {saveLivePosition} from '@dev/fixtures/saveLivePosition';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {buildTrackPoints} from '@dev/fixtures/tripPayloads';
 import {offsetPosition} from '@domain/geo/position';
+import {deleteAccount} from '@functions/accounts/deleteAccount';
 import {readStoredDocument, readStoredDocuments} from '@tests/support/database';
 import {createTestClient} from '@tests/support/testClient';
 import {createTestCompany} from '@tests/support/testCompany';
@@ -115,6 +116,14 @@ describe('deleteAccount', () => {
 
     await expect(createTestClient(driver)).rejects.toMatchObject({
       code: 'auth/user-not-found',
+    });
+  });
+
+  it('refuses a sign-in that is 6 minutes old', async () => {
+    const context = {uid: driver.id, signedInAt: Date.now() - 6 * 60_000};
+
+    await expect(deleteAccount({}, context)).rejects.toMatchObject({
+      errorCode: 'unauthenticated',
     });
   });
 

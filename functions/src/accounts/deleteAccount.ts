@@ -1,4 +1,6 @@
+import {ApiError} from '@domain/api/errors';
 import type {Member} from '@domain/model/member';
+import {MS_PER_MINUTE} from '@domain/time/units';
 import {getAuth} from 'firebase-admin/auth';
 import type {Handler} from '../callable/handler';
 import {
@@ -9,6 +11,8 @@ import {
 import {withdrawLocationConsent} from '../privacy/locationConsent';
 import {applyDeactivation} from './members/applyDeactivation';
 import {assertAdminRemains, readOtherActiveMembers} from './members/lastAdmin';
+
+const MAX_SIGN_IN_AGE_MS = 5 * MS_PER_MINUTE;
 
 function leaveCompany(uid: string): Promise<Member | undefined> {
   return runTransaction(async transaction => {
@@ -32,8 +36,16 @@ function leaveCompany(uid: string): Promise<Member | undefined> {
 /** The login is deleted last, so that the user can repeat a request that failed part-way. */
 export const deleteAccount: Handler<'deleteAccount'> = async (
   _request,
-  {uid},
+  {uid, signedInAt},
 ) => {
+  const signInAgeMs = Date.now() - signedInAt;
+  if (signInAgeMs > MAX_SIGN_IN_AGE_MS) {
+    throw new ApiError(
+      'unauthenticated',
+      `signInAgeMs (${signInAgeMs}) must be <= ${MAX_SIGN_IN_AGE_MS}`,
+    );
+  }
+
   const member = await leaveCompany(uid);
   if (member) {
     await withdrawLocationConsent(member);

@@ -1,28 +1,32 @@
 import {operationSchema, type CallableDefinition} from '@domain/api/definition';
 import {ApiError} from '@domain/api/errors';
 import {hasRole, type Member} from '@domain/model/member';
+import {MS_PER_SECOND, type EpochMs} from '@domain/time/units';
+import type {DecodedIdToken} from 'firebase-admin/auth';
 import {getCollection, readDocument} from '../database/database';
 import {parseRequest} from './parseRequest';
 
 export interface Caller {
   uid?: string;
+  signedInAt?: EpochMs;
   member?: Member;
 }
 
 /** Reads `members/{uid}` rather than the token's claims, which stay valid for an hour after a change. */
 export async function authorizeCaller(
   {access, isOperation}: CallableDefinition,
-  uid: string | undefined,
+  token: DecodedIdToken | undefined,
   request: unknown,
 ): Promise<Caller> {
   if (access === 'public') {
     return {};
   }
-  if (!uid) {
+  if (!token) {
     throw new ApiError('unauthenticated', 'the request has no valid ID token');
   }
+  const {uid} = token;
   if (access === 'signedIn') {
-    return {uid};
+    return {uid, signedInAt: token.auth_time * MS_PER_SECOND};
   }
 
   const member = await readDocument(getCollection('members').doc(uid));

@@ -81,7 +81,7 @@ export function createService(
       );
     }
     const definition: CallableDefinition = CALLABLES[name];
-    const caller = await authorizeCaller(definition, auth?.uid, request);
+    const caller = await authorizeCaller(definition, auth?.token, request);
     const handler = handlers[name] as UntypedHandler;
     return handler(parseRequest(definition.requestSchema, request), {
       ...adapters,

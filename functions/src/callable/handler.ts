@@ -5,6 +5,7 @@ import type {
   Callables,
 } from '@domain/api/callables';
 import type {Member} from '@domain/model/member';
+import type {EpochMs} from '@domain/time/units';
 import type {Geocoder} from '../geocoding/geocoder';
 import type {PushSender} from '../push/pushSender';
 
@@ -15,9 +16,12 @@ export interface FunctionAdapters {
 
 interface SignedInContext extends FunctionAdapters {
   uid: string;
+  /** The time at which the user last entered their password. */
+  signedInAt: EpochMs;
 }
 
-export interface MemberContext extends SignedInContext {
+export interface MemberContext extends FunctionAdapters {
+  uid: string;
   member: Member;
 }
 
