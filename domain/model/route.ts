@@ -37,6 +37,7 @@ export interface RouteStop extends DeliveryDetails, Position {
   isDraft: boolean;
   /** The 1-based index within the route. */
   seq: number;
+  /** As planned at the last change of the sequence. */
   eta: EpochMs;
   /** The driver returns to the route's start position before this stop. */
   requiresPickup: boolean;

@@ -1,11 +1,8 @@
 import {isEqual} from 'es-toolkit';
 import {isPending} from '../../deliveries/progress';
 import type {RouteWithStops} from '../../deliveries/routeWithStops';
-import {MS_PER_MINUTE, type EpochMs} from '../../time/units';
+import type {EpochMs} from '../../time/units';
 import {getCompletedStops, scheduleRoute} from './scheduleRoute';
-
-/** A smaller change is not stored, so that a stop result on schedule writes no other stop. */
-const MIN_ETA_CHANGE_MS = 5 * MS_PER_MINUTE;
 
 function hasNewPendingStop(
   storedRoute: RouteWithStops | undefined,
@@ -37,20 +34,16 @@ function deriveStatus(
   return {...route, startedAt, status: 'done', finishedAt};
 }
 
+/** Screens follow progress with `updateEtas`, so a stop result need not write the route's other stops. */
 function keepStoredEtas(
   {stops: storedStops}: RouteWithStops,
   route: RouteWithStops,
 ): RouteWithStops {
-  const isOnSchedule =
-    isEqual(
-      storedStops.map(stop => stop.orderId),
-      route.stops.map(stop => stop.orderId),
-    ) &&
-    route.stops.every(
-      (stop, index) =>
-        Math.abs(stop.eta - storedStops[index].eta) < MIN_ETA_CHANGE_MS,
-    );
-  if (!isOnSchedule) {
+  const hasSameSequence = isEqual(
+    storedStops.map(stop => stop.orderId),
+    route.stops.map(stop => stop.orderId),
+  );
+  if (route.startedAt === null || !hasSameSequence) {
     return route;
   }
   return {

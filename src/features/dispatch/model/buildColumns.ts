@@ -1,5 +1,6 @@
 import {isPending} from '@domain/deliveries/progress';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
+import {updateEtas} from '@domain/deliveries/updateEtas';
 import {applyDraft} from '@domain/dispatch/board/applyDraft';
 import {
   findDriverRoute,
@@ -12,7 +13,7 @@ import {
 } from '@domain/dispatch/board/routeStops';
 import {computeLatenessMs} from '@domain/dispatch/schedule';
 import type {RouteStop} from '@domain/model/route';
-import {toEpochMs} from '@domain/time/kst';
+import {toEpochMs, toKstDate} from '@domain/time/kst';
 import type {EpochMs} from '@domain/time/units';
 import {pick, union} from 'es-toolkit';
 import type {BoardColumn, BoardStop, ColumnStatus} from './boardColumn';
@@ -92,7 +93,13 @@ function buildDriverColumn(
 
 /** Returns the unassigned orders, if any, then each driver who is working or has stops once the draft is applied. */
 export function buildColumns(data: BoardData, now: EpochMs): BoardColumn[] {
-  const routes = applyDraft(data, now).filter(({stops}) => stops.length > 0);
+  const isPastDate = data.day.serviceDate < toKstDate(now);
+  const publishedRoutes = isPastDate
+    ? data.publishedRoutes
+    : data.publishedRoutes.map(route => updateEtas(route, now));
+  const routes = applyDraft({...data, publishedRoutes}, now).filter(
+    ({stops}) => stops.length > 0,
+  );
   const drivers = data.members.filter(
     member => isWorking(member, data.day) || findDriverRoute(routes, member.id),
   );
