@@ -58,6 +58,24 @@ it('includes a duplicate when the user chooses to', async () => {
   expect(await app.findByText('Add 2 orders')).toBeOnTheScreen();
 });
 
+describe('with a row for another date', () => {
+  beforeEach(() =>
+    chooseCsvFile(`받는 분,주소,배송희망일\n${LINE},2020-03-01\n${LINE},`),
+  );
+
+  it('skips that row only', async () => {
+    await app.findByText('For another date: 2020-03-01');
+
+    expect(app.getByText('Add 1 order')).toBeOnTheScreen();
+  });
+
+  it('includes it when the user chooses to', async () => {
+    await app.press('Skip 1 order for another date', 'switch');
+
+    expect(await app.findByText('Add 2 orders')).toBeOnTheScreen();
+  });
+});
+
 it('can retry an import that failed offline', async () => {
   await previewLines(LINE);
   await app.findByText('Add 1 order');

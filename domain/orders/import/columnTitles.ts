@@ -64,6 +64,12 @@ const TITLE_SOURCES: [ImportField, string[]][] = [
     ],
   ],
   [
+    'serviceDate',
+    [
+      `(희망|요청|requested)?${DELIVERY}(희망|요청|예정|지정)?(일자?|날짜|date)|희망일자?|servicedate`,
+    ],
+  ],
+  [
     'windowStart',
     [
       `${TIME_OWNER}(${TIME}?(시작|부터|start|earliest)${TIME}?|${TIME}from|from${TIME})`,

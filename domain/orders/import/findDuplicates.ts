@@ -30,6 +30,10 @@ function getRecipientKey({label, address}: OrderIdentity): string {
   return `${label}\n${address}`.toLowerCase().replace(/[ ,]/g, '');
 }
 
+function getRowKey(order: ParsedOrder): string {
+  return `${getRecipientKey(order)}\n${order.dateText}`;
+}
+
 /** Two order numbers are two orders, even for one recipient. */
 function mayBeSameOrder(left: OrderIdentity, right: OrderIdentity): boolean {
   return left.externalOrderId === null || right.externalOrderId === null;
@@ -50,7 +54,7 @@ export function markDuplicates(
     ordersOfDate.map(order => [getRecipientKey(order), order]),
   );
   const firstRows = new Map(
-    [...orders].reverse().map(order => [getRecipientKey(order), order]),
+    [...orders].reverse().map(order => [getRowKey(order), order]),
   );
 
   function findDuplicate(order: ParsedOrder): Duplicate | null {
@@ -61,7 +65,7 @@ export function markDuplicates(
     if (storedOrder && mayBeSameOrder(order, storedOrder)) {
       return {type: 'existingOrder'};
     }
-    const firstRow = firstRows.get(getRecipientKey(order)) ?? order;
+    const firstRow = firstRows.get(getRowKey(order)) ?? order;
     return firstRow !== order && mayBeSameOrder(order, firstRow)
       ? {type: 'repeatedRow', rowNumber: firstRow.rowNumber}
       : null;

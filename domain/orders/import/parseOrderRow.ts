@@ -80,6 +80,7 @@ export function parseOrderRow(
     phoneNumber,
     instructions: values.instructions || null,
     externalOrderId: values.externalOrderId || null,
+    dateText: values.serviceDate,
     ...timeWindow,
   };
   return exceedsTextLimit(order) ? 'textTooLong' : order;

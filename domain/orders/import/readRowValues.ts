@@ -10,6 +10,7 @@ const PLACEHOLDER = /^([-–—.]+|#?N\/A|#(REF|VALUE)!|#NAME\?|null)$/i;
 const COMMA_FREE_FIELDS = [
   'phoneNumber',
   'alternatePhoneNumber',
+  'serviceDate',
   'timeWindow',
   'windowStart',
   'windowEnd',

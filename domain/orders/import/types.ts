@@ -6,6 +6,7 @@ export const IMPORT_FIELDS = [
   'addressDetail',
   'phoneNumber',
   'instructions',
+  'serviceDate',
   'timeWindow',
   'externalOrderId',
   'windowStart',
@@ -43,6 +44,8 @@ export interface Sheet extends Table {
 export interface ParsedOrder extends DeliveryDetails {
   rowNumber: number;
   externalOrderId: string | null;
+  /** The delivery date as the row has it, or empty. */
+  dateText: string;
 }
 
 export type RowErrorCode =

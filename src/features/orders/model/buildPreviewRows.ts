@@ -1,14 +1,16 @@
 import {formatTimeWindow} from '@/entities/order/model/formatTimeWindow';
 import type {Tone} from '@/shared/theme/tones';
+import {isOtherDate} from '@domain/orders/import/isOtherDate';
 import type {
   Duplicate,
-  ImportPreview,
   PreviewOrder,
   RowError,
 } from '@domain/orders/import/types';
 import {MAX_TEXT_LENGTHS} from '@domain/orders/limits';
+import type {KstDate} from '@domain/time/kst';
 import {compact, sortBy} from 'es-toolkit';
 import type {TFunction} from 'i18next';
+import type {ImportDraft} from './useImportPreview';
 
 const DUPLICATE_TONES: Record<Duplicate['type'], Tone> = {
   existingOrder: 'warning',
@@ -42,8 +44,33 @@ function describeError(
   };
 }
 
-function describeOrder(t: TFunction, order: PreviewOrder): PreviewRow {
-  const {rowNumber, duplicate} = order;
+function getRemark(
+  t: TFunction,
+  {duplicate, dateText}: PreviewOrder,
+  serviceDate: KstDate,
+): PreviewRow['remark'] {
+  if (
+    duplicate?.type !== 'alreadyImported' &&
+    isOtherDate(dateText, serviceDate)
+  ) {
+    return {text: t('orders.import.otherDate', {dateText}), tone: 'warning'};
+  }
+  return (
+    duplicate && {
+      text: t(`orders.import.duplicates.${duplicate.type}`, {
+        replace: duplicate,
+      }),
+      tone: DUPLICATE_TONES[duplicate.type],
+    }
+  );
+}
+
+function describeOrder(
+  t: TFunction,
+  order: PreviewOrder,
+  serviceDate: KstDate,
+): PreviewRow {
+  const {rowNumber} = order;
   const details = compact([
     order.phoneNumber,
     formatTimeWindow(t, order),
@@ -55,22 +82,17 @@ function describeOrder(t: TFunction, order: PreviewOrder): PreviewRow {
     title: order.label,
     address: order.address,
     details,
-    remark: duplicate && {
-      text: t(`orders.import.duplicates.${duplicate.type}`, {
-        replace: duplicate,
-      }),
-      tone: DUPLICATE_TONES[duplicate.type],
-    },
+    remark: getRemark(t, order, serviceDate),
   };
 }
 
 export function buildPreviewRows(
   t: TFunction,
-  {errors, orders}: ImportPreview,
+  {preview: {errors, orders}, serviceDate}: ImportDraft,
 ): PreviewRow[] {
   const rows = [
     ...errors.map(error => describeError(t, error)),
-    ...orders.map(order => describeOrder(t, order)),
+    ...orders.map(order => describeOrder(t, order, serviceDate)),
   ];
   return sortBy(rows, [
     row => TONE_ORDER.indexOf(row.remark?.tone),

@@ -1,10 +1,11 @@
 import {getErrorMessage} from '@/shared/i18n/getErrorMessage';
 import {useAsyncAction} from '@/shared/lib/useAsyncAction';
 import {useServices} from '@/shared/services/ServicesContext';
+import {isOtherDate} from '@domain/orders/import/isOtherDate';
 import type {PreviewOrder} from '@domain/orders/import/types';
 import {MAX_ORDERS_PER_REQUEST} from '@domain/orders/limits';
 import {chunk} from 'es-toolkit';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ImportDraft} from './useImportPreview';
 
@@ -12,6 +13,9 @@ export interface ImportSubmission {
   /** The orders that `submit` adds. */
   selectedOrders: PreviewOrder[];
   alreadyImportedCount: number;
+  otherDateCount: number;
+  skipsOtherDates: boolean;
+  setSkipsOtherDates(skipsOtherDates: boolean): void;
   duplicateCount: number;
   skipsDuplicates: boolean;
   setSkipsDuplicates(skipsDuplicates: boolean): void;
@@ -27,14 +31,24 @@ export function useImportSubmission(
 ): ImportSubmission {
   const {t} = useTranslation();
   const {callApi, toasts} = useServices();
+  const [skipsOtherDates, setSkipsOtherDates] = useState(true);
   const [skipsDuplicates, setSkipsDuplicates] = useState(true);
   const [sentCount, setSentCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const newOrders = preview.orders.filter(
-    order => order.duplicate?.type !== 'alreadyImported',
+  const newOrders = useMemo(
+    () =>
+      preview.orders.filter(
+        order => order.duplicate?.type !== 'alreadyImported',
+      ),
+    [preview],
   );
-  const uniqueOrders = newOrders.filter(order => order.duplicate === null);
-  const selectedOrders = skipsDuplicates ? uniqueOrders : newOrders;
+  const ordersOfDate = useMemo(
+    () => newOrders.filter(order => !isOtherDate(order.dateText, serviceDate)),
+    [newOrders, serviceDate],
+  );
+  const candidates = skipsOtherDates ? ordersOfDate : newOrders;
+  const uniqueOrders = candidates.filter(order => order.duplicate === null);
+  const selectedOrders = skipsDuplicates ? uniqueOrders : candidates;
 
   async function importOrders(): Promise<void> {
     setErrorMessage(null);
@@ -60,7 +74,10 @@ export function useImportSubmission(
   return {
     selectedOrders,
     alreadyImportedCount: preview.orders.length - newOrders.length,
-    duplicateCount: newOrders.length - uniqueOrders.length,
+    otherDateCount: newOrders.length - ordersOfDate.length,
+    skipsOtherDates,
+    setSkipsOtherDates,
+    duplicateCount: candidates.length - uniqueOrders.length,
     skipsDuplicates,
     setSkipsDuplicates,
     submit: run,

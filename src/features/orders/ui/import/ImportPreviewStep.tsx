@@ -40,7 +40,7 @@ export function ImportPreviewStep({
   }
   return (
     <>
-      <PreviewRowList preview={draft.preview}>
+      <PreviewRowList draft={draft}>
         <SheetSelect draft={draft} model={model} />
         <ImportSummary
           draft={draft}

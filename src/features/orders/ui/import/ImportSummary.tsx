@@ -2,16 +2,15 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Card} from '@/shared/ui/Card';
 import {ListGroup, ListRow} from '@/shared/ui/ListRow';
 import {Notice} from '@/shared/ui/Notice';
-import {Switch} from '@/shared/ui/Switch';
 import {Tag} from '@/shared/ui/Tag';
 import {Text} from '@/shared/ui/Text';
 import {IMPORT_FIELDS} from '@domain/orders/import/types';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import Copy from 'lucide-react-native/icons/copy';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ImportDraft} from '../../model/useImportPreview';
 import type {ImportSubmission} from '../../model/useImportSubmission';
+import {SkipSwitches} from './SkipSwitches';
 
 interface ImportTotalsProps {
   draft: ImportDraft;
@@ -69,9 +68,6 @@ export function ImportSummary({
   const mappedFields = IMPORT_FIELDS.filter(
     field => mapping[field] !== undefined,
   );
-  const duplicatesTitle = t('orders.import.skipDuplicates', {
-    count: submission.duplicateCount,
-  });
   return (
     <>
       <ImportTotals draft={draft} submission={submission} />
@@ -90,23 +86,7 @@ export function ImportSummary({
           />
         </ListGroup>
       )}
-      {submission.duplicateCount > 0 && (
-        <ListGroup>
-          <ListRow
-            icon={Copy}
-            title={duplicatesTitle}
-            description={t('orders.import.duplicatesHint')}
-            trailing={
-              <Switch
-                label={duplicatesTitle}
-                value={submission.skipsDuplicates}
-                isDisabled={submission.isSubmitting}
-                onChange={submission.setSkipsDuplicates}
-              />
-            }
-          />
-        </ListGroup>
-      )}
+      <SkipSwitches submission={submission} />
     </>
   );
 }

@@ -2,12 +2,12 @@ import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
 import {Notice} from '@/shared/ui/Notice';
 import {TableHeader, TableRow, type TableColumn} from '@/shared/ui/Table';
 import {Text} from '@/shared/ui/Text';
-import type {ImportPreview} from '@domain/orders/import/types';
 import type {TFunction} from 'i18next';
 import {useMemo, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {buildPreviewRows, type PreviewRow} from '../../model/buildPreviewRows';
+import type {ImportDraft} from '../../model/useImportPreview';
 import {PreviewRowCard} from './PreviewRowCard';
 
 function createColumns(t: TFunction): TableColumn<PreviewRow>[] {
@@ -53,12 +53,12 @@ function createColumns(t: TFunction): TableColumn<PreviewRow>[] {
 
 /** Its children scroll above the rows. */
 export function PreviewRowList({
-  preview,
+  draft,
   children,
-}: PropsWithChildren<{preview: ImportPreview}>): React.JSX.Element {
+}: PropsWithChildren<{draft: ImportDraft}>): React.JSX.Element {
   const {t} = useTranslation();
   const isWideScreen = useIsWideScreen();
-  const rows = useMemo(() => buildPreviewRows(t, preview), [t, preview]);
+  const rows = useMemo(() => buildPreviewRows(t, draft), [t, draft]);
   const columns = createColumns(t);
   return (
     <FlatList
