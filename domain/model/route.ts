@@ -37,7 +37,7 @@ export interface RouteStop extends DeliveryDetails, Position {
   isDraft: boolean;
   /** The 1-based index within the route. */
   seq: number;
-  /** As planned at the last change of the sequence. */
+  /** As planned at the last change of the sequence or departure. */
   eta: EpochMs;
   /** The driver returns to the route's start position before this stop. */
   requiresPickup: boolean;

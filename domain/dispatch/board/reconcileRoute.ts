@@ -36,14 +36,14 @@ function deriveStatus(
 
 /** Screens follow progress with `updateEtas`, so a stop result need not write the route's other stops. */
 function keepStoredEtas(
-  {stops: storedStops}: RouteWithStops,
+  {stops: storedStops, departureAt}: RouteWithStops,
   route: RouteWithStops,
 ): RouteWithStops {
   const hasSameSequence = isEqual(
     storedStops.map(stop => stop.orderId),
     route.stops.map(stop => stop.orderId),
   );
-  if (route.startedAt === null || !hasSameSequence) {
+  if (!hasSameSequence || route.departureAt !== departureAt) {
     return route;
   }
   return {
