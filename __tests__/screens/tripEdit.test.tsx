@@ -1,5 +1,6 @@
 import {SEOUL_CITY_HALL} from '@dev/fixtures/builders';
 import {buildTrackPoints} from '@dev/fixtures/tripPayloads';
+import {addMonths, toKstMonth} from '@domain/time/kst';
 import {waitFor} from '@testing-library/react-native';
 import {readStoredDocument} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
@@ -101,6 +102,16 @@ describe('online', () => {
 
     expect(await app.findByText('No trips in this month')).toBeOnTheScreen();
   });
+});
+
+it('lists a trip in the month that an unsynced edit moves it to', async () => {
+  app.device.setAirplaneMode(true);
+  await app.press(/3.2 km/);
+  await app.fill('Date', `${addMonths(toKstMonth(Date.now()), -1)}-28`);
+
+  await app.press('Save');
+
+  expect(await app.findByText('Pending')).toBeOnTheScreen();
 });
 
 describe('an edit in airplane mode', () => {
