@@ -37,6 +37,18 @@ it('a new user joins by choosing a password', async () => {
   expect(await app.findByText(CONSENT_TITLE)).toBeOnTheScreen();
 });
 
+it('closes the invite when the session settles only after the acceptance', async () => {
+  const app = await launchFromLink(`gilog://invite/${token}`);
+  await app.fill('New password', 'chosen-password');
+  app.device.network.setUnresponsiveServices(['firestore']);
+  await app.press('Accept invite');
+  await app.findByText(/joined/);
+
+  app.device.network.setIsBlocked(true);
+
+  expect(await app.findByText('Cannot connect')).toBeOnTheScreen();
+});
+
 it('an existing user joins with their own password', async () => {
   await createTestUser(fields.email);
   const app = await launchFromLink(`${TEST_WEB_URL}/invite/${token}`);

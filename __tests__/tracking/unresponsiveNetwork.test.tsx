@@ -17,11 +17,11 @@ beforeEach(async () => {
 
 it('records a trip after a cold start on a network that does not respond', async () => {
   await app.kill();
-  device.network.setIsUnresponsive(true);
+  device.network.setUnresponsiveServices(['auth', 'firestore', 'functions']);
 
   const restartedApp = await startRecorder(device);
   await restartedApp.recordTrip(vehicle, {distanceM: 1000});
-  device.network.setIsUnresponsive(false);
+  device.network.setUnresponsiveServices([]);
   await waitForSync(restartedApp);
 
   expect(await readStoredDocuments('trips', company.id)).toMatchObject([

@@ -14,8 +14,8 @@ import {LOOPBACK_HOST} from '../emulators/ports';
 export interface NetworkProxy {
   ports: ClientPorts;
   setIsBlocked(isBlocked: boolean): void;
-  /** A new connection then stays open without a response. */
-  setIsUnresponsive(isUnresponsive: boolean): void;
+  /** A new connection to one of `services` then stays open without a response. */
+  setUnresponsiveServices(services: readonly (keyof ClientPorts)[]): void;
   /** A callable then runs, but its connection is reset in place of the response. */
   setDropsResponses(dropsResponses: boolean): void;
   close(): void;
@@ -27,7 +27,7 @@ export async function startNetworkProxy(
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   let isBlocked = false;
-  let isUnresponsive = false;
+  let unresponsivePorts: number[] = [];
   let dropsResponses = false;
 
   function createResponseFilter(port: number): Transform {
@@ -49,7 +49,7 @@ export async function startNetworkProxy(
         return;
       }
       sockets.add(socket);
-      if (isUnresponsive) {
+      if (unresponsivePorts.includes(port)) {
         finished(socket, () => sockets.delete(socket));
         return;
       }
@@ -80,8 +80,8 @@ export async function startNetworkProxy(
       functions: await forwardPort(emulatorPorts.functions),
     },
     setIsBlocked,
-    setIsUnresponsive(value) {
-      isUnresponsive = value;
+    setUnresponsiveServices(services) {
+      unresponsivePorts = services.map(service => emulatorPorts[service]);
       sockets.forEach(socket => socket.destroy());
     },
     setDropsResponses(value) {

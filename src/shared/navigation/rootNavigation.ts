@@ -1,3 +1,4 @@
+import {useSession} from '@/shared/auth/useSession';
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {useCallback} from 'react';
 
@@ -24,11 +25,12 @@ export function useRootNavigation(): NavigationProp<RootParams> {
 /** Returns a function that leaves a root screen, also one that a link opened with no screen under it. */
 export function useLeaveRootScreen(): () => void {
   const navigation = useRootNavigation();
+  const firstScreen = useSession().status === 'signedOut' ? 'SignIn' : 'Member';
   return useCallback(() => {
     if (navigation.canGoBack()) {
       navigation.goBack();
     } else {
-      navigation.reset({routes: [{name: navigation.getState().routeNames[0]}]});
+      navigation.reset({routes: [{name: firstScreen}]});
     }
-  }, [navigation]);
+  }, [navigation, firstScreen]);
 }
