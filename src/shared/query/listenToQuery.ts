@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore';
 import {toFirestoreQuery, type QueryDescriptor} from './queryDescriptor';
 
-interface QueryObserver<TDocument> {
+export interface QueryObserver<TDocument> {
   onDocuments(documents: TDocument[], isFromCache: boolean): void;
   onError(error: ApiError): void;
 }

@@ -6,7 +6,7 @@ import type {
 } from '@domain/model/collections';
 import type {Firestore} from 'firebase/firestore';
 import {createStore} from 'zustand/vanilla';
-import {listenToQuery} from './listenToQuery';
+import {listenToQuery, type QueryObserver} from './listenToQuery';
 import type {QueryCache} from './queryCache';
 import type {QueryDescriptor} from './queryDescriptor';
 
@@ -45,6 +45,7 @@ export function createLiveQuery<TName extends CollectionName>(
   function startListening(): Unsubscribe {
     let isActive = true;
     let hasServerResult = false;
+    let wasDenied = false;
 
     cache.readResult<Document>(cacheKey).then(data => {
       if (data && isActive && !hasServerResult) {
@@ -52,7 +53,7 @@ export function createLiveQuery<TName extends CollectionName>(
       }
     }, console.warn);
 
-    const unsubscribe = listenToQuery(firestore, descriptor, {
+    const observer: QueryObserver<Document> = {
       onDocuments(documents, isFromCache) {
         hasServerResult ||= !isFromCache;
         const {data} = store.getState();
@@ -72,10 +73,17 @@ export function createLiveQuery<TName extends CollectionName>(
         }
       },
       onError(error) {
+        // A listener that starts during a token refresh can be denied for the old token's claims.
+        if (error.errorCode === 'permissionDenied' && !wasDenied) {
+          wasDenied = true;
+          unsubscribe = listenToQuery(firestore, descriptor, observer);
+          return;
+        }
         hasServerResult = true;
         store.setState({...LOADING_STATE, error});
       },
-    });
+    };
+    let unsubscribe = listenToQuery(firestore, descriptor, observer);
 
     return () => {
       isActive = false;
