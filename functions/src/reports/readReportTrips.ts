@@ -1,8 +1,9 @@
 import {hasRole, type Member} from '@domain/model/member';
 import type {Trip} from '@domain/model/trip';
 import {getMonthRange, type KstMonth} from '@domain/time/kst';
-import {getCollection, readDocuments, selectFields} from '../database/database';
+import {getCollection, selectFields} from '../database/database';
 import {readCompanyDocument} from '../database/readCompanyDocument';
+import {streamDocuments} from '../database/streamDocuments';
 
 // Most of a report's time goes to transferring and decoding fields, so each reads only those it uses.
 export const TOTAL_FIELDS = [
@@ -55,5 +56,5 @@ export async function readReportTrips<TField extends keyof Trip>(
     );
     query = query.where('vehicleId', '==', vehicleId);
   }
-  return readDocuments(selectFields(query, fields));
+  return streamDocuments(selectFields(query, fields));
 }
