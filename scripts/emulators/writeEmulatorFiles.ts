@@ -5,6 +5,9 @@ import path from 'node:path';
 
 // Constant, so that encrypted development data stays readable after a restart.
 const DEV_COORDINATE_SECRET = 'emulator-only-coordinate-secret-0000';
+// V8 sizes its heap by the machine's memory. These are the limits of a small Cloud Functions instance.
+const INSTANCE_HEAP_OPTIONS =
+  '--max-old-space-size=448 --max-semi-space-size=8';
 
 export interface EmulatorPaths {
   runDirectory: string;
@@ -76,6 +79,10 @@ export async function writeEmulatorFiles(ports: Ports): Promise<EmulatorPaths> {
   await writeFile(
     path.join(paths.functionsDirectory, '.secret.local'),
     `COORDINATE_SECRET=${DEV_COORDINATE_SECRET}\n`,
+  );
+  await writeFile(
+    path.join(paths.functionsDirectory, '.env.local'),
+    `NODE_OPTIONS="${INSTANCE_HEAP_OPTIONS}"\n`,
   );
   return paths;
 }
