@@ -8,13 +8,11 @@ import {isPending} from '@domain/deliveries/progress';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
 import type {StopReport} from '@domain/deliveries/stopResult';
 import type {RouteStop} from '@domain/model/route';
-import {delay} from 'es-toolkit';
 import {useEffect, useState} from 'react';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useNavigationApp, type NavigationAppModel} from './useNavigationApp';
 
 const UNDO_OFFER_DURATION_MS = 10_000;
-/** The next stop's button appears where the last one was, so a double tap would deliver two stops. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface OpenSheet {
   name: 'details' | 'failure';
@@ -28,7 +26,7 @@ export interface StopCommands {
   markDelivered(stop: RouteStop): void;
   askFailReason(stop: RouteStop): void;
   undoResult(stop: RouteStop): void;
-  isMarkingDelivered: boolean;
+  canMarkDelivered: boolean;
 }
 
 export interface RouteViewModel {
@@ -48,6 +46,7 @@ export function useRouteView(route: RouteWithStops): RouteViewModel {
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const [lastReport, setLastReport] = useState<{stopId: string}>();
   const sheetStop = route.stops.find(({id}) => id === openSheet?.stopId);
+  const isNextStopNew = useDoubleTapGuard(route.stops.find(isPending)?.id);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -70,10 +69,9 @@ export function useRouteView(route: RouteWithStops): RouteViewModel {
     closeSheet();
   }
 
-  const delivery = useAsyncAction(async (stop: RouteStop) => {
-    await recordResult(stop, {status: 'delivered', failReason: null});
-    await delay(DOUBLE_TAP_INTERVAL_MS);
-  });
+  const delivery = useAsyncAction((stop: RouteStop) =>
+    recordResult(stop, {status: 'delivered', failReason: null}),
+  );
   const undo = useAsyncAction(async (stop: RouteStop) => {
     await undoStopResult(services, stop);
     closeSheet();
@@ -89,7 +87,7 @@ export function useRouteView(route: RouteWithStops): RouteViewModel {
       markDelivered: stop => void delivery.run(stop),
       askFailReason: ({id}) => setOpenSheet({name: 'failure', stopId: id}),
       undoResult: undo.run,
-      isMarkingDelivered: delivery.isRunning,
+      canMarkDelivered: !delivery.isRunning && !isNextStopNew,
     },
     navigationApp,
     sheet: openSheet && sheetStop && {name: openSheet.name, stop: sheetStop},

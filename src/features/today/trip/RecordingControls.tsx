@@ -11,11 +11,16 @@ import {View} from 'react-native';
 import {formatDuration} from './formatDuration';
 import {useElapsedMs} from './useElapsedMs';
 
+interface RecordingControlsProps {
+  recording: Recording;
+  /** Stop has just replaced Start. */
+  isSwitching: boolean;
+}
+
 export function RecordingControls({
   recording,
-}: {
-  recording: Recording;
-}): React.JSX.Element {
+  isSwitching,
+}: RecordingControlsProps): React.JSX.Element {
   const {t} = useTranslation();
   const {plate, hasSignal, distanceKm, startedAt} = recording;
   const stop = useAsyncAction(useTracking().controls.requestStop);
@@ -50,7 +55,7 @@ export function RecordingControls({
         variant="danger"
         size="large"
         className="min-w-[44%]"
-        isLoading={stop.isRunning}
+        isLoading={stop.isRunning || isSwitching}
         onPress={stop.run}
       />
     </View>

@@ -11,7 +11,14 @@ import {Pressable, View} from 'react-native';
 import {useStartControls} from './useStartControls';
 import {VehiclePickerSheet} from './VehiclePickerSheet';
 
-export function StartControls(): React.JSX.Element {
+interface StartControlsProps {
+  /** Start has just replaced Stop. */
+  isSwitching: boolean;
+}
+
+export function StartControls({
+  isSwitching,
+}: StartControlsProps): React.JSX.Element {
   const {t} = useTranslation();
   const {
     vehicle,
@@ -56,7 +63,7 @@ export function StartControls(): React.JSX.Element {
           size="large"
           className="min-w-[44%]"
           isDisabled={tripOfOtherPhone !== null}
-          isLoading={start.isRunning}
+          isLoading={start.isRunning || isSwitching}
           onPress={start.run}
         />
       </View>

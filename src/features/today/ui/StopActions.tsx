@@ -47,7 +47,7 @@ export function StopActions({
         title={t('today.stop.delivered')}
         icon={Check}
         className="grow-[2] gap-1.5 px-1.5"
-        isDisabled={commands.isMarkingDelivered}
+        isDisabled={!commands.canMarkDelivered}
         onPress={() => commands.markDelivered(stop)}
       />
     </View>
