@@ -36,11 +36,14 @@ export interface RouteViewModel {
   sheet: {name: OpenSheet['name']; stop: RouteStop} | undefined;
   closeSheet(): void;
   markFailed(stop: RouteStop, failReason: string): Promise<void>;
-  /** The stop whose result was just recorded. */
+  /** The stop whose result was just recorded. After a route's last stop, another route may be shown. */
   undoableStop: RouteStop | undefined;
 }
 
-export function useRouteView(route: RouteWithStops): RouteViewModel {
+export function useRouteView(
+  route: RouteWithStops,
+  currentRoutes: readonly RouteWithStops[],
+): RouteViewModel {
   const services = useServices();
   const navigationApp = useNavigationApp(route);
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
@@ -94,8 +97,8 @@ export function useRouteView(route: RouteWithStops): RouteViewModel {
     closeSheet,
     markFailed: (stop, failReason) =>
       recordResult(stop, {status: 'failed', failReason}),
-    undoableStop: route.stops.find(
-      stop => stop.id === lastReport?.stopId && !isPending(stop),
-    ),
+    undoableStop: currentRoutes
+      .flatMap(({stops}) => stops)
+      .find(stop => stop.id === lastReport?.stopId && !isPending(stop)),
   };
 }

@@ -1,47 +1,12 @@
-import {useCurrentEtas} from '@/entities/route/model/useCurrentEtas';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {Chip} from '@/shared/ui/Chip';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
-import {sortBy} from 'es-toolkit';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useRouteView} from '../model/useRouteView';
+import {useSelectedRoute} from '../model/useSelectedRoute';
+import {RouteDateChips} from './RouteDateChips';
 import {RouteMap} from './RouteMap';
 import {RouteSheets} from './RouteSheets';
 import {StopList} from './StopList';
 import {UndoBar} from './UndoBar';
-
-interface RouteDateChipsProps {
-  routes: readonly RouteWithStops[];
-  selectedRouteId: string;
-  onSelect(routeId: string): void;
-}
-
-function RouteDateChips({
-  routes,
-  selectedRouteId,
-  onSelect,
-}: RouteDateChipsProps): React.JSX.Element {
-  const {t} = useTranslation();
-  const {formatDate} = useFormatters();
-  return (
-    <View
-      role="radiogroup"
-      aria-label={t('today.routeDate')}
-      className="flex-row flex-wrap gap-x-2">
-      {sortBy(routes, ['serviceDate']).map(route => (
-        <Chip
-          key={route.id}
-          text={formatDate(route.serviceDate)}
-          isSelected={route.id === selectedRouteId}
-          onPress={() => onSelect(route.id)}
-        />
-      ))}
-    </View>
-  );
-}
 
 interface RouteViewProps {
   /** Never empty. */
@@ -49,11 +14,8 @@ interface RouteViewProps {
 }
 
 export function RouteView({routes}: RouteViewProps): React.JSX.Element {
-  const [selectedRouteId, setSelectedRouteId] = useState<string>();
-  const route = useCurrentEtas(
-    routes.find(({id}) => id === selectedRouteId) ?? routes[0],
-  );
-  const model = useRouteView(route);
+  const {route, selectRoute} = useSelectedRoute(routes);
+  const model = useRouteView(route, routes);
   const {commands, undoableStop} = model;
   const fullScreenMap = useDisclosure();
 
@@ -73,7 +35,7 @@ export function RouteView({routes}: RouteViewProps): React.JSX.Element {
             <RouteDateChips
               routes={routes}
               selectedRouteId={route.id}
-              onSelect={setSelectedRouteId}
+              onSelect={selectRoute}
             />
           )}
         </StopList>
