@@ -68,6 +68,12 @@ it('keeps an acknowledged operation among pendingOperations', async () => {
   expect(getState().pendingOperations).toMatchObject([{isAcknowledged: true}]);
 });
 
+it('drops an acknowledged operation once the listeners have its result', async () => {
+  await enqueueNote(trip, 'first');
+
+  await waitUntil(() => expect(getState().pendingOperations).toEqual([]));
+});
+
 it('shows nothing as pending if storage fails', async () => {
   device.platform.storage.setIsFull(true);
 

@@ -16,7 +16,6 @@ import {
 import type {UserRecords, UserStorage} from './userStorage';
 
 const RECORD_PREFIX = 'outbox/';
-const ACKNOWLEDGED_RETENTION_MS = 5000;
 
 /** One user's stored operations. Its state changes only after storage has. */
 export interface OutboxQueue {
@@ -39,6 +38,7 @@ function getRecordName({operationId}: OutboxOperation): string {
 export function createOutboxQueue(
   userStorage: UserStorage,
   createOperationFields: () => OperationFields,
+  waitForListeners: () => Promise<void>,
 ): OutboxQueue {
   const store = createStore<OutboxState>(() => EMPTY_OUTBOX_STATE);
   const operationsById = new Map<string, OutboxOperation>();
@@ -78,12 +78,11 @@ export function createOutboxQueue(
     operationsById.delete(operation.operationId);
   }
 
-  function retainAcknowledged(operation: OutboxOperation): void {
+  async function retainAcknowledged(operation: OutboxOperation): Promise<void> {
     acknowledgedOperations.push(operation);
-    setTimeout(() => {
-      acknowledgedOperations = without(acknowledgedOperations, operation);
-      publishChange([operation]);
-    }, ACKNOWLEDGED_RETENTION_MS);
+    await waitForListeners();
+    acknowledgedOperations = without(acknowledgedOperations, operation);
+    publishChange([operation]);
   }
 
   return {
@@ -113,7 +112,7 @@ export function createOutboxQueue(
     async markAcknowledged(operation) {
       await deleteOperation(operation);
       if (!isTrackUpload(operation)) {
-        retainAcknowledged(operation);
+        void retainAcknowledged(operation);
       }
       publishChange([operation]);
     },

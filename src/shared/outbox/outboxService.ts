@@ -2,6 +2,7 @@ import type {ApiClient} from '@/shared/api/apiClient';
 import type {CurrentUser} from '@/shared/auth/currentUser';
 import type {ConnectionService} from '@/shared/connection/connectionService';
 import type {DeviceAdapter} from '@/shared/platform/adapters';
+import type {OperationFields} from '@domain/api/definition';
 import {ApiError} from '@domain/api/errors';
 import {generateId} from '@domain/model/generateId';
 import {delay} from 'es-toolkit';
@@ -11,6 +12,7 @@ import {createOutboxQueue, type OutboxQueue} from './outboxQueue';
 import {createOutboxSender, type OutboxSender} from './outboxSender';
 import {EMPTY_OUTBOX_STATE, type OutboxState} from './outboxState';
 import type {UserRecords, UserStorage} from './userStorage';
+import {waitForListeners} from './waitForListeners';
 
 const FLUSH_TIMEOUT_MS = 10_000;
 
@@ -60,11 +62,16 @@ export function createOutboxService({
   let userOutbox: UserOutbox | null = null;
 
   function openUserOutbox(ownerUid: string): UserOutbox {
-    const queue = createOutboxQueue(getUserStorage(ownerUid), () => ({
+    const createOperationFields = (): OperationFields => ({
       operationId: `${device.getDeviceId()}-${generateId()}`,
       ownerUid,
       queuedAt: Date.now(),
-    }));
+    });
+    const queue = createOutboxQueue(
+      getUserStorage(ownerUid),
+      createOperationFields,
+      () => waitForListeners(connection.store),
+    );
     const sender = createOutboxSender(queue, callApi, connection.store);
     const stopPublishing = queue.store.subscribe(state =>
       store.setState(state),

@@ -10,7 +10,7 @@ export interface OutboxState {
   queuedOperations: readonly OutboxOperation[];
   /**
    * What entities apply to query results, oldest first. It omits refused operations and track uploads.
-   * An acknowledged operation stays for a few seconds, until the listeners have its result.
+   * An acknowledged operation stays until the listeners have its result.
    */
   pendingOperations: readonly PendingOperation[];
   /** A queued operation could not be sent at once. */
