@@ -1,4 +1,6 @@
+import {MS_PER_DAY} from '@domain/time/units';
 import {firestorePushSender} from '@functions/push/firestorePushSender';
+import {shiftSystemTime} from '@tests/support/shiftSystemTime';
 import {createTestCompany} from '@tests/support/testCompany';
 import {createTestDevice, startRuntime} from '@tests/support/testDevice';
 import {waitUntil} from '@tests/support/waitUntil';
@@ -50,9 +52,18 @@ it('shows only the newest message about a route at launch', async () => {
   await waitForMessages([{title: 'Your route has changed'}]);
 });
 
-it('shows no message about a past route', async () => {
+it('shows a change to a route of an earlier date', async () => {
+  await startRuntime(device, driver);
+
+  await sendMessage({type: 'routeChanged', serviceDate: '2020-01-08'});
+
+  await waitForMessages([{title: 'Your route has changed'}]);
+});
+
+it("omits yesterday's message about a past route", async () => {
   await sendMessage({serviceDate: '2020-01-08'});
   await sendMessage();
+  shiftSystemTime(MS_PER_DAY);
 
   await startRuntime(device, driver);
 

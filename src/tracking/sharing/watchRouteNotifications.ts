@@ -10,6 +10,12 @@ import pLimit from 'p-limit';
 
 const MAX_NOTIFICATION_COUNT = 10;
 
+/** A route of an earlier date can still be open, as after midnight, so today's messages about it count. */
+function isCurrent({serviceDate, createdAt}: DriverNotification): boolean {
+  const today = toKstDate(Date.now());
+  return serviceDate >= today || toKstDate(createdAt) >= today;
+}
+
 /** Shows a local notification, once, for the newest message about each current or future route. */
 export function watchRouteNotifications(
   {session, queries, i18n, platform: {storage}}: Services,
@@ -38,13 +44,12 @@ export function watchRouteNotifications(
   ): Promise<void> {
     const storageKey = `lastRouteNotificationAt/${memberId}`;
     const lastShownAt = Number(await storage.getItem(storageKey));
-    const today = toKstDate(Date.now());
     const newNotifications = uniqBy(
       notifications,
       ({serviceDate}) => serviceDate,
     ).filter(
-      ({createdAt, serviceDate}) =>
-        createdAt > lastShownAt && serviceDate >= today,
+      notification =>
+        notification.createdAt > lastShownAt && isCurrent(notification),
     );
     if (newNotifications.length > 0) {
       await storage.setItem(storageKey, String(newNotifications[0].createdAt));
