@@ -58,6 +58,16 @@ describe('the notification', () => {
     expect(app.services.outbox.store.getState().queuedOperations).toEqual([]);
   });
 
+  it('returns when the app is opened after the driver cleared it', async () => {
+    phone.appState.setIsActive(false);
+    await waitForStatusNotification(phone, {action: {id: 'startTrip'}});
+    phone.notifications.store.setState({status: null});
+
+    phone.appState.setIsActive(true);
+
+    await waitForStatusNotification(phone, {action: {id: 'startTrip'}});
+  });
+
   it('is removed at sign-out', async () => {
     await app.requestStart();
 
@@ -209,6 +219,16 @@ describe('alerts', () => {
   it('removes the reminder when the vehicle moves', async () => {
     await phone.location.standStill(31 * MS_PER_MINUTE);
     await phone.location.drive({distanceM: 200});
+
+    expect(getMessages()).toEqual([]);
+  });
+
+  it('removes the reminder of an earlier process whose trip is finished at launch', async () => {
+    await phone.location.standStill(31 * MS_PER_MINUTE);
+    await app.kill();
+    phone.clock.advance(31 * MS_PER_MINUTE);
+
+    await startRecorder(device);
 
     expect(getMessages()).toEqual([]);
   });

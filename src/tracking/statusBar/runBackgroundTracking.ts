@@ -14,6 +14,8 @@ interface DisplayedStatus {
   notification: StatusNotification | null;
   /** A notification that was posted before the permission was granted has to be posted again. */
   areNotificationsEnabled: boolean;
+  /** Opening the app restores a notification that was cleared, or that iOS removed on a tap. */
+  isAppActive: boolean;
 }
 
 /** Runs the location watcher and the foreground service while recording or sharing, and keeps the status bar current. */
@@ -64,6 +66,7 @@ export function runBackgroundTracking(
     const status = {
       notification: buildNotification(states),
       areNotificationsEnabled: states.areNotificationsEnabled,
+      isAppActive: appState.isActive(),
     };
     if (!isEqual(status, displayedStatus)) {
       await notifications.setStatus(status.notification);

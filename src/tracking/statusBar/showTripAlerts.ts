@@ -35,7 +35,8 @@ export function showTripAlerts(
   notifications: NotificationsAdapter,
   {recordingStore, permissions}: TrackingServices,
 ): Unsubscribe {
-  let currentAlert: TripAlert | null = null;
+  // It is unknown at first, because an earlier process may have left its notification.
+  let currentAlert: TripAlert | null | undefined;
 
   function displayAlert(alert: TripAlert | null): Promise<void> {
     return alert

@@ -44,8 +44,8 @@ it('replaces the notification when the trip stops', async () => {
   ]);
 });
 
-it('posts the notification again after a tap has removed it', async () => {
-  await statusBar.handlePress('status');
+it('posts an unchanged status again, since a tap may have removed it', async () => {
+  await statusBar.setStatus(RECORDING_STATUS);
 
   expect(listDisplayedNotifications()).toHaveLength(2);
 });

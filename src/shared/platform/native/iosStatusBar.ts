@@ -57,12 +57,5 @@ export function createIosStatusBar(): NativeStatusBar {
       }
       currentStatus = status;
     },
-
-    // iOS removes a notification that the user taps, and with it the action.
-    async handlePress(notificationId) {
-      if (currentStatus && notificationId === NOTIFICATION_ID) {
-        await displayStatus(currentStatus);
-      }
-    },
   };
 }

@@ -20,7 +20,6 @@ export interface NativeStatusBar extends Pick<
   NotificationsAdapter,
   'setStatus'
 > {
-  handlePress?(notificationId: string | undefined): Promise<void>;
   handleDismissal?(notificationId: string | undefined): Promise<void>;
 }
 
@@ -69,8 +68,6 @@ export function createNativeNotifications(
       async function handleEvent({type, detail}: Event): Promise<void> {
         if (type === EventType.ACTION_PRESS) {
           await reportAction(detail.pressAction?.id);
-        } else if (type === EventType.PRESS) {
-          await statusBar.handlePress?.(detail.notification?.id);
         } else if (type === EventType.DISMISSED) {
           await statusBar.handleDismissal?.(detail.notification?.id);
         }
