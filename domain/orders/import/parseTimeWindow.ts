@@ -1,5 +1,6 @@
 import type {DeliveryDetails} from '../../model/order';
 import type {KstTime} from '../../time/kst';
+import {removeDatesBeforeTimes} from './dateBeforeTime';
 import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
@@ -14,19 +15,21 @@ type TimeWindowError =
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 /** `2시` can be a dawn delivery or an afternoon one, whereas `9시` is the morning. */
 const EARLIEST_MORNING_MINUTES = 6 * MINUTES_PER_HOUR;
+/** `10시~8시` ends in the evening, whereas `11:00~9:00` has its times reversed. */
+const LATEST_IMPLIED_EVENING_MINUTES = 20.5 * MINUTES_PER_HOUR;
 
-const DATE_BEFORE_TIME = /\d{4}[-./] ?\d\d?[-./] ?\d\d?\.?[ t](?=.)/g;
 /** Each rewrites one phrasing as `start~end`, where either side can be empty. */
 const REWRITES: [RegExp, string][] = [
   [/(배송|배달|도착)?(희망|요망)?$/, ''],
   [
-    /^(-*|(시간)?(상관|지정)?없음|(시간)?무관|미정|미지정|(하루)?종일|아무때나|any(time)?|allday|none|n\/a)$/,
+    /^(-*|(시간)?(상관|지정)?없음|(시간)?무관|미정|미지정|(하루)?종일|아무때나|언제든지?|x|any(time)?|allday|none|n\/a)$/,
     '~',
   ],
   [/^(오전중?|am|morning)$/, '~12:00'],
   [/^(오후중?|pm|afternoon)$/, '12:00~'],
-  [/[-‐-―−∼〜]|부터|에서|to/, '~'],
-  [/^([^~]+?)(?:이?전(?:까지)?|까지)$/, '~$1'],
+  [/[-‐-―−∼〜~→]+>?|부터|에서|to/, '~'],
+  [/~00(:00|시)$/, '~24:00'],
+  [/^([^~]+?)(?:이?전(?:까지)?|까지|이내)$/, '~$1'],
   [/^(?:before|by|until)(.+)$/, '~$1'],
   [/^(.+?)이?후$/, '$1~'],
   [/^(?:after|from)([^~]+)$/, '$1~'],
@@ -35,9 +38,8 @@ const REWRITES: [RegExp, string][] = [
 ];
 
 function splitRange(text: string): string[] {
-  const compactText = text
+  const compactText = removeDatesBeforeTimes(text)
     .toLowerCase()
-    .replace(DATE_BEFORE_TIME, '')
     .replace(/[ ()]/g, '');
   return REWRITES.reduce(
     (range, [pattern, replacement]) => range.replace(pattern, replacement),
@@ -60,9 +62,10 @@ function resolveStartMinutes(
   return start.minutes < EARLIEST_MORNING_MINUTES ? null : start.minutes;
 }
 
-/** `11시~1시` ends at 13:00. Returns `null` if there is no start to settle an early hour. */
+/** `11시~1시` ends at 13:00, and `오후 6시~10시` at 22:00. Returns `null` if there is no start to settle an early hour. */
 function resolveEndMinutes(
   end: ClockTime,
+  start: ClockTime | null,
   startMinutes?: number,
 ): number | null {
   if (end.isHalfOfDayKnown) {
@@ -71,8 +74,12 @@ function resolveEndMinutes(
   if (startMinutes === undefined) {
     return end.minutes <= EARLIEST_MORNING_MINUTES ? null : end.minutes;
   }
-  return end.minutes < startMinutes
-    ? end.minutes + HALF_DAY_MINUTES
+  const afternoonMinutes = end.minutes + HALF_DAY_MINUTES;
+  const mayBeAfternoon =
+    afternoonMinutes <= LATEST_IMPLIED_EVENING_MINUTES ||
+    (start?.hasMeridiem && startMinutes >= HALF_DAY_MINUTES);
+  return end.minutes < startMinutes && mayBeAfternoon
+    ? afternoonMinutes
     : end.minutes;
 }
 
@@ -98,7 +105,9 @@ export function parseTimeWindow(text: string): TimeWindow | TimeWindowError {
   if (startMinutes === null) {
     return 'ambiguousTime';
   }
-  const endMinutes = end ? resolveEndMinutes(end, startMinutes) : undefined;
+  const endMinutes = end
+    ? resolveEndMinutes(end, start, startMinutes)
+    : undefined;
   if (endMinutes === null) {
     return 'ambiguousTime';
   }
