@@ -5,16 +5,17 @@ import type {ColumnMapping, ImportField} from './types';
 const RECIPIENT =
   '(수취인|수취자|수령인|수령자|수하인|수화인|수신인|수신자|받는분|받는사람|받는이|받으시는분|받으실분|recipients?|receiver|consignee|shipto)';
 const CUSTOMER =
-  '(고객|거래처|납품처|배송처|업체|상호|매장|가게|지점|회사|customer|client|company|store|shop)';
-const DELIVERY = '(배송지?|배달지?|납품|도착지?|방문|delivery|shipping)';
+  '(고객|거래처|납품처|배송처|업체|상호|매장|가게|지점|회사|customer|client|company|business|store|shop)';
+const DELIVERY = '(배송지?|배달지?|납품|수령|도착지?|방문|delivery|shipping)';
 const OWNER = `(${RECIPIENT}|${CUSTOMER}|${DELIVERY})?`;
 const NAME = '(명|성명|성함|이름|(full)?name)';
 const ADDRESS = '(주소지?|address|addr)';
 const MOBILE =
-  '(휴대폰|휴대전화|핸드폰|폰|mobile|cell|hp)(phone)?(번호|number|no)?1?';
+  '(휴대폰|휴대전화|핸드폰|폰|mobile|cell|hp)(phone)?(번호|연락처|number|no)?1?';
 const PHONE =
-  '(연락처|(일반)?전화|(contact)?phone|tel|telephone|contact)(번호|number|no)?';
-const TIME_OWNER = `(희망)?${DELIVERY}?(희망|요청|가능)?`;
+  '(연락처|(연락|안심)번호|(일반|유선)?전화|(contact)?phone|tel|telephone|contact)(번호|number|no)?';
+const REQUESTED = '(희망|요청|지정|예약|preferred|requested)';
+const TIME_OWNER = `${REQUESTED}?${DELIVERY}?(${REQUESTED}|예정|가능)?`;
 const TIME = '(시간대?|시각|time|(time)?(window|slot))';
 
 const PHONE_TITLES = [
@@ -34,7 +35,7 @@ const TITLE_SOURCES: [ImportField, string[]][] = [
       `통합배송지|${OWNER}(전체주소|주소전체(분할)?|fulladdress)`,
       `(${RECIPIENT}|${DELIVERY})(도로명|기본)?${ADDRESS}(line)?1?`,
       `${OWNER}(도로명|기본|street|road)?${ADDRESS}(도로명|기본)?(line)?1?|기본배송지`,
-      `${OWNER}(지번주소|도로명|street)|배송지|배달지|도착지|목적지|(배송|납품)장소|destination`,
+      `${OWNER}(지번주소|도로명|street)|배송지|배달지|도착지|목적지|(배송|납품)장소|destination|location`,
     ],
   ],
   [
@@ -59,14 +60,14 @@ const TITLE_SOURCES: [ImportField, string[]][] = [
   [
     'instructions',
     [
-      `${DELIVERY}(메[시세]지|메모|시?요청사항|요청|instructions?|notes?|message|memo)1?`,
+      `${DELIVERY}(메[시세]지|메모|시?요[청구]사항|요청|instructions?|notes?|message|memo)1?`,
       '(고객)?(요청|전달|특이|참고)사항|메[시세]지|메모|비고|instructions?|notes?|memo|comments?|remarks?',
     ],
   ],
   [
     'serviceDate',
     [
-      `(희망|요청|requested)?${DELIVERY}(희망|요청|예정|지정)?(일자?|날짜|date)|희망일자?|servicedate`,
+      `${REQUESTED}?${DELIVERY}(${REQUESTED}|예정)?(일자?|날짜|date)|희망일자?|servicedate`,
     ],
   ],
   [
@@ -82,7 +83,13 @@ const TITLE_SOURCES: [ImportField, string[]][] = [
     ],
   ],
   // `시간(시작)` also reads as `시간`, so the start and the end choose first.
-  ['timeWindow', [`${TIME_OWNER}${TIME}`]],
+  [
+    'timeWindow',
+    [
+      `${TIME_OWNER}${TIME}`,
+      `(${REQUESTED}${DELIVERY}|${DELIVERY}${REQUESTED}|희망)일시`,
+    ],
+  ],
   ['externalOrderId', ['(고객|쇼핑몰)?주문번호|order(id|no|number)']],
 ];
 

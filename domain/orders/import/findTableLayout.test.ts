@@ -60,14 +60,29 @@ it.each([
   ]);
 });
 
-it.each(['폰번호', '담당자 연락처'])('reads %s as the phone number', title => {
-  const rows = [
-    ['거래처', '주소', title],
-    ['푸른꽃집', ADDRESS, PHONE],
-  ];
+it.each(['폰번호', '담당자 연락처', '수취인 안심번호'])(
+  'reads %s as the phone number',
+  title => {
+    const rows = [
+      ['거래처', '주소', title],
+      ['푸른꽃집', ADDRESS, PHONE],
+    ];
 
-  expect(parseCells(rows).orders).toMatchObject([{phoneNumber: PHONE}]);
-});
+    expect(parseCells(rows).orders).toMatchObject([{phoneNumber: PHONE}]);
+  },
+);
+
+it.each(['수령 희망 시간', '배송예정시간', '예약시간', 'Preferred time'])(
+  'reads %s as the time window',
+  title => {
+    const rows = [
+      ['거래처', '주소', title],
+      ['푸른꽃집', ADDRESS, '09:00~12:00'],
+    ];
+
+    expect(parseCells(rows).orders).toMatchObject([{windowEnd: '12:00'}]);
+  },
+);
 
 it("takes the recipient's columns when the sender's have the same titles", () => {
   const rows = [

@@ -12,7 +12,8 @@ const NUMBER_FORMATS = [
   'M D YYYY',
   'M D YY',
 ];
-const TIME_OF_DAY = /\d+(:| ?시).*/;
+/** `14:00`, `2시` or `2~4시`, and what follows it. */
+const TIME_OF_DAY = /( \d+ ?[-~] ?)?\d+(:| ?시).*/;
 
 /** Returns whether a delivery date cell contradicts `serviceDate`. A cell without digits does not. */
 export function isOtherDate(dateText: string, serviceDate: KstDate): boolean {

@@ -2,9 +2,16 @@ import {parseAddress} from '../address/parseAddress';
 import {MAX_TEXT_LENGTHS} from '../limits';
 import {findDialableNumber, normalizePhoneNumber} from '../phoneNumber';
 import {isStreetAddress} from './cellContent';
+import {findDateBeforeTime} from './dateBeforeTime';
 import {parseTimeWindow} from './parseTimeWindow';
 import type {RowValues} from './readRowValues';
 import type {ParsedOrder, RowErrorCode} from './types';
+
+/** Orders with equal addresses share a pin, so a ditto or a note must not count as an address. */
+const ADDRESS_PLACEHOLDER =
+  /^(주소 ?)?(상동|동일|위와 ?(같음|동일)|미정|없음|확인 ?(중|필요)|필수|[〃"0])$/;
+/** A shop exports an unfilled number as its prefix (`010--`), and a formula gives 0 for an empty cell. */
+const PHONE_PLACEHOLDER = /^(\D*|0\d{0,2}[- ]*)$/;
 
 /** A sheet may have the whole address as well as its parts, so a part is added only if it is new. */
 function joinAddress({
@@ -38,7 +45,7 @@ function findRecipientError({label, address}: RowValues): RowErrorCode | null {
   if (isStreetAddress(label) && !isStreetAddress(address)) {
     return 'labelIsAddress';
   }
-  if (address === '') {
+  if (address === '' || ADDRESS_PLACEHOLDER.test(address)) {
     return 'missingAddress';
   }
   return label === '' ? 'missingLabel' : null;
@@ -61,15 +68,15 @@ export function parseOrderRow(
   if (recipientError) {
     return recipientError;
   }
-  // A cell without digits, such as 없음, says that there is no number.
   const phoneText = [values.phoneNumber, values.alternatePhoneNumber].find(
-    text => /\d/.test(text),
+    text => !PHONE_PLACEHOLDER.test(text),
   );
   const phoneNumber = phoneText ? normalizePhoneNumber(phoneText) : null;
   if (phoneNumber !== null && findDialableNumber(phoneNumber) === null) {
     return 'invalidPhoneNumber';
   }
-  const timeWindow = parseTimeWindow(getTimeWindowText(values));
+  const timeWindowText = getTimeWindowText(values);
+  const timeWindow = parseTimeWindow(timeWindowText);
   if (typeof timeWindow === 'string') {
     return timeWindow;
   }
@@ -80,7 +87,7 @@ export function parseOrderRow(
     phoneNumber,
     instructions: values.instructions || null,
     externalOrderId: values.externalOrderId || null,
-    dateText: values.serviceDate,
+    dateText: values.serviceDate || findDateBeforeTime(timeWindowText),
     ...timeWindow,
   };
   return exceedsTextLimit(order) ? 'textTooLong' : order;

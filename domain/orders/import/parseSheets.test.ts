@@ -45,6 +45,12 @@ describe('"label, address" lines', () => {
     },
   );
 
+  it('takes out a trailing phone number without hyphens', () => {
+    expect(
+      parseLines([`푸른꽃집, ${ADDRESS} 01000007001`]).orders,
+    ).toMatchObject([{...FLORIST, phoneNumber: PHONE}]);
+  });
+
   it('keeps a number that starts a name', () => {
     expect(parseLines([`3.1운동기념관, ${ADDRESS}`]).orders[0].label).toBe(
       '3.1운동기념관',
@@ -59,6 +65,8 @@ describe('"label, address" lines', () => {
 
   it.each([
     ['푸른꽃집', 'missingAddress'],
+    ['푸른꽃집, 상동', 'missingAddress'],
+    ['푸른꽃집, 주소 확인 중', 'missingAddress'],
     [`, ${ADDRESS}`, 'missingLabel'],
     [`${ADDRESS}, 2층`, 'labelIsAddress'],
     [`${'꽃'.repeat(101)}, ${ADDRESS}`, 'textTooLong'],
@@ -104,13 +112,27 @@ describe('cells', () => {
     });
   });
 
-  it('uses the second phone column when the first has no number', () => {
+  it.each(['없음', '010--', '0'])(
+    'uses the second phone column when the first has "%s"',
+    placeholder => {
+      const rows = [
+        ['이름', '주소', '휴대폰', '전화'],
+        ['푸른꽃집', ADDRESS, placeholder, '="0200007001"'],
+      ];
+
+      expect(parseCells(rows).orders[0].phoneNumber).toBe('02-0000-7001');
+    },
+  );
+
+  it('takes the delivery date from a time window that starts with one', () => {
     const rows = [
-      ['이름', '주소', '휴대폰', '전화'],
-      ['푸른꽃집', ADDRESS, '없음', '="0200007001"'],
+      ['이름', '주소', '배송희망일시'],
+      ['푸른꽃집', ADDRESS, '1/9(토) 14:00~16:00'],
     ];
 
-    expect(parseCells(rows).orders[0].phoneNumber).toBe('02-0000-7001');
+    expect(parseCells(rows).orders).toMatchObject([
+      {dateText: '1/9', windowStart: '14:00'},
+    ]);
   });
 
   it('rejoins an unquoted address with commas under a comma-separated header', () => {

@@ -17,7 +17,7 @@ export const LINE_MAPPING: ColumnMapping = {
 const LABEL_AND_REST = /^("[^"]*" ?(?=,)|[^,]*),?(.*)$/;
 /** `1.`, `1)`, `①` or a bullet, but not the start of `3.1운동기념관`. */
 const LIST_MARKER = /^(\d{1,4}[.)](?!\d)|[①-⑳]|[-•·*] )/;
-const TRAILING_PHONE_NUMBER = /(?<![, ])[ /]+(0\d{1,3}-\d{3,4}-\d{4})(?=,|$)/;
+const TRAILING_PHONE_NUMBER = /(?<![, ])[ /]+(0\d{1,3}-?\d{3,4}-?\d{4})(?=,|$)/;
 
 /** A tab counts as a comma, because a few lines of a typed list may come from a spreadsheet. */
 function cleanLine(line: string): string {
