@@ -66,13 +66,17 @@ export function isOutlier(
   );
 }
 
-/** Returns whether position noise can explain the displacement. Without measured speed, it must be much larger to count. */
+/** Returns whether position noise can explain the displacement. At a standstill it must be much larger to count. */
 export function isWithinNoise(lastPoint: TrackPoint, fix: GpsFix): boolean {
+  const distanceM = computeDistanceM(lastPoint, fix);
+  const speedMps =
+    fix.speedMps ?? distanceM / computeElapsedSeconds(lastPoint, fix);
   const combinedAccuracyM = lastPoint.accuracyM + fix.accuracyM;
-  const noiseRadiusM = isMoving(fix)
-    ? combinedAccuracyM
-    : Math.max(MIN_STATIONARY_RADIUS_M, 2 * combinedAccuracyM);
-  return computeDistanceM(lastPoint, fix) < noiseRadiusM;
+  const noiseRadiusM =
+    speedMps >= MIN_MOVING_SPEED_MPS
+      ? combinedAccuracyM
+      : Math.max(MIN_STATIONARY_RADIUS_M, 2 * combinedAccuracyM);
+  return distanceM < noiseRadiusM;
 }
 
 export function isSampleDue(lastPoint: TrackPoint, fix: GpsFix): boolean {

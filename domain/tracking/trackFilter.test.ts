@@ -69,6 +69,20 @@ describe('distance', () => {
     ).toBeGreaterThanOrEqual(950);
   });
 
+  it('follows the turns of a drive without reported speeds', () => {
+    // Ten legs of 40 m, alternately east and north, with a fix at each corner.
+    const fixes = range(11).map(index => ({
+      ...displace(
+        buildStationaryFix(SEOUL_CITY_HALL, index * 5000),
+        40 * Math.floor(index / 2),
+        40 * Math.ceil(index / 2),
+      ),
+      speedMps: null,
+    }));
+
+    expect(measureM(fixes)).toBe(400);
+  });
+
   it('measures a crawl in traffic', () => {
     expect(measureM(buildDrive(300, 1.5))).toBe(300);
   });
@@ -219,6 +233,26 @@ describe('hasSignalGap', () => {
     expect(hasSignalGap(changeRange(buildDrive(3000), 100, 280, degrade))).toBe(
       true,
     );
+  });
+
+  it.each([
+    ['first', 0, 60],
+    ['last', 241, 301],
+  ])(
+    'is true if the %s minute of a drive has only inaccurate fixes',
+    (_name, start, end) => {
+      expect(
+        hasSignalGap(changeRange(buildDrive(3000), start, end, degrade)),
+      ).toBe(true);
+    },
+  );
+
+  it('is false after an inaccurate first fix at a wrong position', () => {
+    const fixes = changeRange(buildDrive(3000), 0, 1, fix =>
+      degrade(displace(fix, 2000)),
+    );
+
+    expect(hasSignalGap(fixes)).toBe(false);
   });
 
   it('is false after 20 minutes indoors with only inaccurate fixes', () => {

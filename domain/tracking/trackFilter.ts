@@ -10,7 +10,11 @@ import {
   isSampleDue,
   isWithinNoise,
 } from './fixRules';
-import {hasMovedWithoutSignal, isLongOutage} from './signalGap';
+import {
+  hasMovedWithoutSignal,
+  hasUnmeasuredDrive,
+  isLongOutage,
+} from './signalGap';
 
 /** For about this long after a cold start, a provider can report a cached or Wi-Fi position as accurate. */
 const WARM_UP_MS = 30 * MS_PER_SECOND;
@@ -24,7 +28,10 @@ export interface TrackState {
   /** The newest accurate fix. Only the next one shows whether it is an outlier. */
   unverifiedFix: GpsFix | null;
   lastVerifiedFix: GpsFix | null;
-  /** The time of the newest fix of any accuracy, or of the start. */
+  /** The oldest and the newest fix of any accuracy. */
+  firstFix: GpsFix | null;
+  lastFix: GpsFix | null;
+  /** The time of `lastFix`, or of the start. */
   lastFixAt: EpochMs;
 }
 
@@ -41,6 +48,8 @@ export function startTrack(startedAt: EpochMs): TrackState {
     lastPoint: null,
     unverifiedFix: null,
     lastVerifiedFix: null,
+    firstFix: null,
+    lastFix: null,
     lastFixAt: startedAt,
   };
 }
@@ -80,10 +89,10 @@ function contradictsFirstFixes(
   previousFix: GpsFix,
   fix: GpsFix,
 ): boolean {
-  const firstFix = track.firstPoint ?? previousFix;
+  const firstPoint = track.firstPoint ?? previousFix;
   return (
     track.distanceKm === 0 &&
-    previousFix.timestampMs - firstFix.timestampMs < WARM_UP_MS &&
+    previousFix.timestampMs - firstPoint.timestampMs < WARM_UP_MS &&
     areInconsistent(previousFix, fix)
   );
 }
@@ -122,6 +131,18 @@ function addAccurateFix(track: TrackState, fix: GpsFix): TrackUpdate {
   );
 }
 
+function followsSignalGap(
+  {firstFix, unverifiedFix, lastFixAt}: TrackState,
+  fix: GpsFix,
+): boolean {
+  if (isLongOutage(unverifiedFix, fix.timestampMs - lastFixAt)) {
+    return true;
+  }
+  return unverifiedFix
+    ? hasMovedWithoutSignal(unverifiedFix, fix)
+    : hasUnmeasuredDrive(firstFix, fix);
+}
+
 /** Applies one reading. A fix that is older than the start, or not newer than the last one, changes nothing. */
 export function filterGpsFix(track: TrackState, fix: GpsFix): TrackUpdate {
   const {unverifiedFix, lastFixAt} = track;
@@ -133,11 +154,10 @@ export function filterGpsFix(track: TrackState, fix: GpsFix): TrackUpdate {
   }
   const nextTrack = {
     ...track,
+    firstFix: track.firstFix ?? fix,
+    lastFix: fix,
     lastFixAt: fix.timestampMs,
-    hasSignalGap:
-      track.hasSignalGap ||
-      isLongOutage(unverifiedFix, fix.timestampMs - lastFixAt) ||
-      (unverifiedFix !== null && hasMovedWithoutSignal(unverifiedFix, fix)),
+    hasSignalGap: track.hasSignalGap || followsSignalGap(track, fix),
   };
   return isAccurate(fix)
     ? addAccurateFix(nextTrack, fix)
@@ -151,19 +171,20 @@ export function finishTrack(track: TrackState, endedAt: EpochMs): TrackUpdate {
     ...track,
     hasSignalGap:
       track.hasSignalGap ||
-      isLongOutage(unverifiedFix, endedAt - track.lastFixAt),
+      isLongOutage(unverifiedFix, endedAt - track.lastFixAt) ||
+      hasUnmeasuredDrive(unverifiedFix, track.lastFix),
   };
   if (!lastPoint || !lastVerifiedFix || !unverifiedFix) {
     return acceptNothing(nextTrack);
   }
-  const lastFix = isPlausible(track, unverifiedFix, null)
+  const finalFix = isPlausible(track, unverifiedFix, null)
     ? unverifiedFix
     : lastVerifiedFix;
   const endsInMotion =
     track.distanceKm > 0 &&
-    isMoving(lastFix) &&
-    lastFix.timestampMs > lastPoint.timestampMs;
+    isMoving(finalFix) &&
+    finalFix.timestampMs > lastPoint.timestampMs;
   return endsInMotion
-    ? acceptPoint(nextTrack, lastPoint, lastFix)
-    : sampleVerifiedFix(nextTrack, lastFix);
+    ? acceptPoint(nextTrack, lastPoint, finalFix)
+    : sampleVerifiedFix(nextTrack, finalFix);
 }
