@@ -1,7 +1,9 @@
-import {createServices} from '@/shared/services/createServices';
+import {createAppRuntime} from '@/app/createAppRuntime';
+import {reportStopResult} from '@/entities/route/model/routeCommands';
+import {createFakePhoneAdapters} from '@dev/fakes/fakePhoneAdapters';
 import {createFakePlatformAdapters} from '@dev/fakes/fakePlatformAdapters';
 import {buildVehicle} from '@dev/fixtures/builders';
-import {MS_PER_MINUTE} from '@domain/time/units';
+import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
 import {registerCleanup} from '@tests/support/cleanup';
 import {readStoredDocuments, saveDocuments} from '@tests/support/database';
 import {createTestClient} from '@tests/support/testClient';
@@ -12,43 +14,50 @@ import {range} from 'es-toolkit';
 const DRIVER_COUNT = 50;
 const VEHICLE_COUNT = 25;
 
-/** Returns the services of an offline phone with one 3.2 km trip in its outbox. */
-async function queueTripOffline(driver, vehicle, startedAt) {
+/** The first removal of each acknowledged operation fails, so the outbox sends every operation twice. */
+function repeatOperations(storage) {
+  const {removeMany} = storage;
+  const attemptedKeys = new Set();
+  storage.removeMany = async keys => {
+    const operationKey = keys.find(key => key.includes('/outbox/'));
+    if (operationKey && !attemptedKeys.has(operationKey)) {
+      attemptedKeys.add(operationKey);
+      throw new Error(`${operationKey} was not removed`);
+    }
+    await removeMany(keys);
+  };
+}
+
+/** Returns the services of an offline phone that has queued a 3.2 km trip, its track and a delivery. */
+async function recordDayOffline(driver, vehicle) {
+  const {route} = await savePublishedRoute(driver, {stopCount: 1});
   const platform = createFakePlatformAdapters();
+  const phone = createFakePhoneAdapters();
   platform.connectivity.setIsConnected(false);
-  const services = createServices({
+  repeatOperations(platform.storage);
+  const {services, tracking, dispose} = createAppRuntime({
     firebase: await createTestClient(driver),
     webUrl: '',
     platform,
-    phone: null,
+    phone,
   });
-  registerCleanup(services.dispose);
-  await waitUntil(() =>
-    expect(services.currentUser.store.getState()).not.toBeNull(),
-  );
-  await services.outbox.enqueue({
-    name: 'finishTrip',
-    payload: {
-      tripId: `trip-${driver.id}`,
-      vehicleId: vehicle.id,
-      startedAt,
-      endedAt: startedAt + MS_PER_MINUTE,
-      distanceKm: 3.2,
-      origin: null,
-      destination: null,
-      hasSignalGap: false,
-    },
-    orderingKey: driver.id,
-    label: vehicle.plate,
+  registerCleanup(dispose);
+
+  await tracking.controls.requestStart({vehicle});
+  await phone.location.drive({distanceM: 3200});
+  await reportStopResult(services, route.stops[0], {
+    status: 'delivered',
+    failReason: null,
   });
+  await tracking.controls.requestStop();
   return services;
 }
 
-let company;
+let company, admin;
 
 beforeAll(async () => {
   const testCompany = await createTestCompany({driverCount: DRIVER_COUNT});
-  company = testCompany.company;
+  ({company, admin} = testCompany);
   const vehicles = [
     testCompany.vehicle,
     ...range(1, VEHICLE_COUNT).map(() => buildVehicle({companyId: company.id})),
@@ -56,11 +65,7 @@ beforeAll(async () => {
   await saveDocuments('vehicles', vehicles);
   const phones = await Promise.all(
     testCompany.drivers.map((driver, index) =>
-      queueTripOffline(
-        driver,
-        vehicles[index % VEHICLE_COUNT],
-        Date.now() - (index + 1) * MS_PER_MINUTE,
-      ),
+      recordDayOffline(driver, vehicles[index % VEHICLE_COUNT]),
     ),
   );
 
@@ -75,9 +80,11 @@ beforeAll(async () => {
   );
 }, 300_000);
 
-describe('when fifty drivers sync at once, two to a vehicle', () => {
+describe('when fifty drivers, two to a vehicle, sync at once and send everything twice', () => {
   it('stores each trip once', async () => {
-    expect(await readStoredDocuments('trips', company.id)).toHaveLength(50);
+    expect(await readStoredDocuments('trips', company.id)).toMatchObject(
+      Array(50).fill({status: 'finished', distanceKm: 3.2}),
+    );
   });
 
   it('adds both trips to each odometer', async () => {
@@ -85,6 +92,25 @@ describe('when fifty drivers sync at once, two to a vehicle', () => {
 
     expect(vehicles.map(vehicle => vehicle.odometerKm)).toEqual(
       Array(25).fill(10006.4),
+    );
+  });
+
+  it('stores each track point once', async () => {
+    const trips = await readStoredDocuments('trips', company.id);
+    const {callApi} = await createTestClient(admin);
+
+    const tracks = await Promise.all(
+      trips.map(trip => callApi('getTripTrack', {tripId: trip.id})),
+    );
+
+    expect(tracks.map(({path}) => path.length)).toEqual(Array(50).fill(65));
+  });
+
+  it('records each delivery once', async () => {
+    const orders = await readStoredDocuments('orders', company.id);
+
+    expect(orders.map(({events}) => events.map(event => event.type))).toEqual(
+      Array(50).fill(['created', 'assigned', 'delivered']),
     );
   });
 });

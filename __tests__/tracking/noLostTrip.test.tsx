@@ -1,10 +1,12 @@
+import {computePathLengthKm} from '@domain/geo/position';
 import {readStoredDocument, readStoredDocuments} from '@tests/support/database';
 import {
   setUpRecorder,
   startRecorder,
   waitForSync,
 } from '@tests/support/recording';
-import {sortBy, sumBy} from 'es-toolkit';
+import {createTestClient} from '@tests/support/testClient';
+import {sortBy, sumBy, uniqBy} from 'es-toolkit';
 import * as fc from 'fast-check';
 
 const INITIAL_ODOMETER_TENTHS = 100_000;
@@ -79,8 +81,16 @@ async function recordTrips({app: firstApp, device, vehicle}, trips) {
   await app.kill();
 }
 
+async function expectCompleteTrack({callApi}, trip) {
+  const {path} = await callApi('getTripTrack', {tripId: trip.id});
+  expect(computePathLengthKm(path)).toBeCloseTo(trip.distanceKm);
+  // Stop adds the last fix, also at the position of the point before it.
+  const samples = path.slice(0, -1);
+  expect(samples).toEqual(uniqBy(samples, position => position.lng));
+}
+
 it.each([1, 2, 3, 4])(
-  'stores every trip once, with the right odometer, under random faults (seed %i)',
+  'stores every trip once, with its track and the right odometer, under random faults (seed %i)',
   async seed => {
     const property = fc.asyncProperty(
       fc.array(tripArbitrary, {minLength: 2, maxLength: 3}),
@@ -99,6 +109,10 @@ it.each([1, 2, 3, 4])(
             deleted: false,
             distanceKm: trip.distanceTenths / 10,
           })),
+        );
+        const client = await createTestClient(context.driver);
+        await Promise.all(
+          storedTrips.map(trip => expectCompleteTrack(client, trip)),
         );
         expect(
           await readStoredDocument('vehicles', context.vehicle.id),
