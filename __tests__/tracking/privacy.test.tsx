@@ -1,9 +1,14 @@
+import {MS_PER_MINUTE} from '@domain/time/units';
 import {
   readStoredDocument,
   readStoredDocuments,
   updateStoredDocument,
 } from '@tests/support/database';
-import {setUpRecorder, waitForSync} from '@tests/support/recording';
+import {
+  setUpRecorder,
+  startRecorder,
+  waitForSync,
+} from '@tests/support/recording';
 import {waitUntil} from '@tests/support/waitUntil';
 import {getFirestore} from 'firebase-admin/firestore';
 
@@ -107,6 +112,22 @@ it('counts a drive while sharing is paused, and uploads none of its positions', 
   expect(await readStoredDocuments('trips', company.id)).toMatchObject([
     {distanceKm: 1.5, originCell: null, destCell: null},
   ]);
+  expect(await readStoredDocuments('trackChunks', company.id)).toEqual([]);
+});
+
+it('uploads no position of a recovered trip that was paused offline', async () => {
+  await app.kill();
+  device.setAirplaneMode(true);
+  app = await startRecorder(device);
+  await app.tracking.sharing.setIsPaused(true);
+  await phone.location.drive({distanceM: 1500});
+  await app.kill();
+  phone.clock.advance(31 * MS_PER_MINUTE);
+
+  app = await startRecorder(device);
+  device.setAirplaneMode(false);
+  await waitForSync(app);
+
   expect(await readStoredDocuments('trackChunks', company.id)).toEqual([]);
 });
 

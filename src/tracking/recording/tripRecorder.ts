@@ -85,11 +85,15 @@ export function createTripRecorder({
     }
   }
 
-  async function endTrip(draft: TripDraft, stoppedAt: EpochMs): Promise<void> {
+  async function endTrip(
+    draft: TripDraft,
+    stoppedAt: EpochMs,
+    canUpload: boolean,
+  ): Promise<void> {
     const finalDraft = applyTrackUpdate(
       draft,
       finishTrack(draft.track, stoppedAt),
-      canUploadPoints(),
+      canUpload,
     );
     const endedTrip = toEndedTrip(finalDraft, stoppedAt);
     await storage.deleteDraft(
@@ -106,9 +110,12 @@ export function createTripRecorder({
     if (!draft || canResume(draft, clock.getTime())) {
       setDraft(draft);
     } else {
+      // The last fix is from the earlier process, so the choice at that time applies.
+      const couldUpload = draft.destination !== null;
       await endTrip(
         {...draft, track: {...draft.track, hasSignalGap: true}},
         draft.track.lastFixAt,
+        couldUpload,
       );
     }
   });
@@ -138,7 +145,7 @@ export function createTripRecorder({
     stopTrip: () =>
       runExclusive(async () => {
         if (currentDraft) {
-          await endTrip(currentDraft, clock.getTime());
+          await endTrip(currentDraft, clock.getTime(), canUploadPoints());
         }
       }),
 
