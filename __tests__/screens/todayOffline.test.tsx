@@ -77,6 +77,20 @@ describe('after a delivery in airplane mode', () => {
     },
   );
 
+  it('an undo after Finish day reopens the route with that stop', async () => {
+    await app.press('Finish day');
+    await app.press('Finish');
+    await app.findByText('Your deliveries are finished');
+    await app.press(new RegExp(stop.label));
+    await app.press('Undo');
+
+    await reconnect();
+
+    expect(await readStoredDocument('orders', stop.orderId)).toMatchObject({
+      status: 'assigned',
+    });
+  });
+
   it('an undo leaves an order that was deleted meanwhile deleted', async () => {
     await app.press(new RegExp(stop.label));
     await app.press('Undo');

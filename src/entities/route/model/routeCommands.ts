@@ -35,13 +35,15 @@ export async function undoStopResult(
   services: Services,
   stop: RouteStop,
 ): Promise<void> {
-  const queuedResults = services.outbox.store
-    .getState()
-    .queuedOperations.filter(
-      operation => operation.orderingKey === getOrderingKey(stop),
-    );
+  const {queuedOperations} = services.outbox.store.getState();
+  const queuedResults = queuedOperations.filter(
+    operation => operation.orderingKey === getOrderingKey(stop),
+  );
   await reportStopResult(services, stop, {status: 'pending', failReason: null});
-  await Promise.all(queuedResults.map(services.outbox.discard));
+  // Without its result, a queued finishDay would return the stop to the dispatcher.
+  if (!queuedOperations.some(({name}) => name === 'finishDay')) {
+    await Promise.all(queuedResults.map(services.outbox.discard));
+  }
 }
 
 export function enqueueRouteOperation(
