@@ -57,6 +57,19 @@ it('records in the vehicle that the driver picks', async () => {
   expect(await app.findByText('Recording · 34나7812')).toBeOnTheScreen();
 });
 
+it('uses the picked vehicle also for Start in the notification', async () => {
+  await saveDocuments('vehicles', [
+    buildVehicle({companyId: company.id, plate: '34나7812'}),
+  ]);
+  await launchAs(driver);
+  await app.press(/^Vehicle ?12가3456/);
+  await app.press(/34나7812/, 'radio');
+
+  await phone.notifications.pressAction('startTrip');
+
+  expect(await app.findByText(/^Recording · /)).toHaveTextContent(/34나7812/);
+});
+
 it('says that an admin must add a vehicle if there is none', async () => {
   await updateStoredDocument('vehicles', vehicle.id, {deleted: true});
   await launchAs(driver);

@@ -1,5 +1,9 @@
 import {buildTrip} from '@dev/fixtures/builders';
-import {readStoredDocument, saveDocuments} from '@tests/support/database';
+import {
+  readStoredDocument,
+  saveDocuments,
+  updateStoredDocument,
+} from '@tests/support/database';
 import {
   setUpRecorder,
   startRecorder,
@@ -7,11 +11,11 @@ import {
 } from '@tests/support/recording';
 import {waitUntil} from '@tests/support/waitUntil';
 
-let device, app, trip, missingTrip;
+let vehicle, device, app, trip, missingTrip;
 
 beforeEach(async () => {
-  const {company, driver, vehicle, ...context} = await setUpRecorder();
-  ({device, app} = context);
+  const {company, driver, ...context} = await setUpRecorder();
+  ({vehicle, device, app} = context);
   const tripFields = {
     companyId: company.id,
     driverId: driver.id,
@@ -85,6 +89,19 @@ it('stores nothing for a user who is not signed in', async () => {
   await expect(
     app.services.outbox.enqueueWithRecords('previous-user', [], {}),
   ).rejects.toThrow('must be the signed-in user');
+});
+
+it("does not take a trip whose finish was refused for another phone's", async () => {
+  await app.requestStart();
+  await device.phone.location.drive({distanceM: 500});
+  await waitForSync(app);
+  await updateStoredDocument('vehicles', vehicle.id, {companyId: 'other'});
+  await app.requestStop();
+  await waitUntil(() => expect(getState().pendingOperations).toEqual([]));
+
+  await app.requestStart({vehicle});
+
+  expect(app.getRecording()).not.toBeNull();
 });
 
 describe('a refused operation', () => {

@@ -1,5 +1,5 @@
 import {getTripOrderingKey} from '@/entities/trip/model/tripOrderingKey';
-import type {PendingOperation} from '@/shared/outbox/outboxOperation';
+import type {OutboxState} from '@/shared/outbox/outboxState';
 import type {QueryState} from '@/shared/query/liveQuery';
 import type {Member} from '@domain/model/member';
 import type {Trip} from '@domain/model/trip';
@@ -19,17 +19,19 @@ export function selectVehicle(
 /** Returns a recording trip that this phone has not ended. A cached result may be stale, so it never blocks Start. */
 export function findTripOfOtherPhone(
   recordingTrips: QueryState<Trip[]>,
-  pendingOperations: readonly PendingOperation[],
+  {queuedOperations, pendingOperations}: OutboxState,
 ): Trip | null {
   if (recordingTrips.isFromCache) {
     return null;
   }
-  const pendingKeys = new Set(
-    pendingOperations.map(operation => operation.orderingKey),
+  const ownKeys = new Set(
+    [...queuedOperations, ...pendingOperations].map(
+      operation => operation.orderingKey,
+    ),
   );
   return (
     recordingTrips.data?.find(
-      trip => !pendingKeys.has(getTripOrderingKey(trip.id)),
+      trip => !ownKeys.has(getTripOrderingKey(trip.id)),
     ) ?? null
   );
 }

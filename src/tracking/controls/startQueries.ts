@@ -49,9 +49,6 @@ export async function readTripOfOtherPhone(
     delay(SERVER_CHECK_TIMEOUT_MS),
   ]);
   return recordingTrips
-    ? findTripOfOtherPhone(
-        recordingTrips,
-        outbox.store.getState().pendingOperations,
-      )
+    ? findTripOfOtherPhone(recordingTrips, outbox.store.getState())
     : null;
 }

@@ -34,6 +34,7 @@ interface StartOptions {
 /** Start and Stop, as both the buttons and the notification's actions run them. */
 export interface TripControls {
   store: StoreApi<{prompt: TripPrompt | null}>;
+  chooseVehicle(vehicle: Vehicle): void;
   /** Starts a trip, or sets the prompt for the first condition that is not met. */
   requestStart(options?: StartOptions): Promise<void>;
   requestStop(): Promise<void>;
@@ -67,6 +68,7 @@ export function createTripControls(
   return {
     store,
     setPrompt,
+    chooseVehicle: ({id}) => recorder.store.setState({lastVehicleId: id}),
 
     async requestStart(options = {}) {
       const member = await readActiveMember(services);

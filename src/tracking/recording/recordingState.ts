@@ -28,6 +28,7 @@ export interface RecordingState {
   isRestored: boolean;
   recording: Recording | null;
   lastEndedTrip: EndedTrip | null;
+  /** The vehicle that was last picked or driven. */
   lastVehicleId: string | null;
   /** The trip's newest points are only in memory. */
   hasStorageFailure: boolean;

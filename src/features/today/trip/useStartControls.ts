@@ -3,8 +3,8 @@ import {useVehicles} from '@/entities/vehicle/model/useVehicles';
 import {useMembership} from '@/shared/auth/useSession';
 import {useIsOnline} from '@/shared/connection/useIsOnline';
 import {useAsyncAction, type AsyncAction} from '@/shared/lib/useAsyncAction';
-import {usePendingOperations} from '@/shared/outbox/usePendingOperations';
 import {useLiveQuery} from '@/shared/query/useLiveQuery';
+import {useServices} from '@/shared/services/ServicesContext';
 import {
   findTripOfOtherPhone,
   selectVehicle,
@@ -12,7 +12,6 @@ import {
 import {useTracking} from '@/tracking/TrackingContext';
 import type {Trip} from '@domain/model/trip';
 import type {Vehicle} from '@domain/model/vehicle';
-import {useState} from 'react';
 import {useStore} from 'zustand';
 
 interface StartControlsModel {
@@ -27,22 +26,21 @@ export function useStartControls(): StartControlsModel {
   const {member} = useMembership();
   const {controls, recordingStore} = useTracking();
   const lastVehicleId = useStore(recordingStore, state => state.lastVehicleId);
-  const [chosenVehicleId, setChosenVehicleId] = useState<string | null>(null);
   const vehicle = selectVehicle(
     useVehicles().data ?? [],
-    chosenVehicleId ?? lastVehicleId,
+    lastVehicleId,
     member,
   );
   const isOnline = useIsOnline();
   const recordingTrips = useLiveQuery(describeRecordingTripsQuery(member));
-  const pendingOperations = usePendingOperations();
+  const outboxState = useStore(useServices().outbox.store);
 
   return {
     vehicle,
-    chooseVehicle: ({id}) => setChosenVehicleId(id),
+    chooseVehicle: controls.chooseVehicle,
     start: useAsyncAction(() => controls.requestStart({vehicle})),
     tripOfOtherPhone: isOnline
-      ? findTripOfOtherPhone(recordingTrips, pendingOperations)
+      ? findTripOfOtherPhone(recordingTrips, outboxState)
       : null,
     showTripOfOtherPhone: trip =>
       controls.setPrompt({type: 'otherPhone', trip}),
