@@ -34,6 +34,25 @@ it('adds a trip by its readings and ignores the hidden distance', async () => {
   );
 });
 
+it('keeps trips with one start time in the order of their entry', async () => {
+  for (const distanceKm of ['1', '2', '3', '4']) {
+    await app.fill('Date', '2025-03-03');
+    await app.fill('Start time', '09:00');
+    await app.fill('Distance', distanceKm);
+    await app.press('Save');
+    await app.press('Add trip');
+  }
+
+  await waitUntil(async () =>
+    expect(await readReadings(vehicle)).toEqual([
+      [10000, 10001],
+      [10001, 10003],
+      [10003, 10006],
+      [10006, 10010],
+    ]),
+  );
+});
+
 it('refuses an end reading below the start reading', async () => {
   await app.press('Odometer', 'radio');
   await app.fill('Odometer start', '10,005');

@@ -1,12 +1,12 @@
 import {useTripCommands} from '@/entities/trip/model/useTripCommands';
 import {useServices} from '@/shared/services/ServicesContext';
-import {generateId} from '@domain/model/generateId';
 import type {Trip} from '@domain/model/trip';
 import {
   planPersonalTrip,
   type OdometerIssue,
 } from '@domain/trips/odometerIssues';
 import {useTranslation} from 'react-i18next';
+import {generateManualTripId} from './generateManualTripId';
 
 export function useAddPersonalTrip(
   trip: Trip,
@@ -18,7 +18,7 @@ export function useAddPersonalTrip(
 
   return async () => {
     const {personalTrip, clearsManualStart} = planPersonalTrip(trip, issue);
-    await addTrip({...personalTrip, tripId: generateId()});
+    await addTrip({...personalTrip, tripId: generateManualTripId()});
     if (clearsManualStart) {
       await editTrip(trip, {manualOdometerStartKm: null});
     }

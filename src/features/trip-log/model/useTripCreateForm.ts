@@ -9,14 +9,14 @@ import {
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import {useServices} from '@/shared/services/ServicesContext';
 import type {Option} from '@/shared/ui/option';
-import {generateId} from '@domain/model/generateId';
-import {hasRole} from '@domain/model/member';
+import {hasRole, type Member} from '@domain/model/member';
 import type {Vehicle} from '@domain/model/vehicle';
 import {MS_PER_MINUTE} from '@domain/time/units';
 import {findImplausibleEntry} from '@domain/trips/plausibility';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {generateManualTripId} from './generateManualTripId';
 import {toSubmitWarning} from './toSubmitWarning';
 import {
   toAddTripPayload,
@@ -70,7 +70,7 @@ export function useTripCreateForm(vehicles: Vehicle[]): TripCreateFormModel {
   const selectVehicle = (vehicleId: string | null): Vehicle =>
     vehicles.find(({id}) => id === vehicleId) ?? vehicles[0];
 
-  const [tripId] = useState(generateId);
+  const [tripId] = useState(generateManualTripId);
   const [defaultInput] = useState(() => {
     const driver = members.find(({id}) => id === params?.driverId) ?? member;
     const vehicle = selectVehicle(params?.vehicleId ?? driver.defaultVehicleId);
