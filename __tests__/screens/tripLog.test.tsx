@@ -4,6 +4,7 @@ import {launchApp} from '@tests/support/launchApp';
 import {saveDocuments} from '@tests/support/database';
 import {createTestCompany} from '@tests/support/testCompany';
 import {createTripClient, getMonthInstant} from '@tests/support/tripClient';
+import {Linking} from 'react-native';
 
 let vehicle, admin, driver, client, colleagueClient;
 
@@ -97,6 +98,27 @@ it('adds a trip for the driver that the log is filtered by', async () => {
 
   expect(
     await app.findByRole('button', {name: /12.4 km.*박서준/}),
+  ).toBeOnTheScreen();
+});
+
+it('selects the driver of a link only once the members have loaded', async () => {
+  const app = await launchApp({user: admin});
+  await app.openSection('Vehicles');
+  await app.findByText('10,000.0 km');
+  await app.kill();
+  const {storage} = app.device.platform;
+  const storageKeys = await storage.getAllKeys();
+  await storage.removeMany(
+    storageKeys.filter(key => /"members","filters"/.test(key)),
+  );
+  Linking.getInitialURL.mockResolvedValueOnce(
+    `gilog://trips/new?driverId=${driver.id}`,
+  );
+
+  const restartedApp = await launchApp({device: app.device});
+
+  expect(
+    await restartedApp.findByRole('button', {name: 'Driver: 김도윤'}),
   ).toBeOnTheScreen();
 });
 

@@ -1,4 +1,3 @@
-import {useMembers} from '@/entities/member/model/useMembers';
 import {useTripCommands} from '@/entities/trip/model/useTripCommands';
 import {useMembership} from '@/shared/auth/useSession';
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
@@ -59,13 +58,15 @@ function createDefaultInput(
 }
 
 /** `vehicles` is not empty. */
-export function useTripCreateForm(vehicles: Vehicle[]): TripCreateFormModel {
+export function useTripCreateForm(
+  vehicles: Vehicle[],
+  members: Member[],
+): TripCreateFormModel {
   const {t} = useTranslation();
   const {toasts} = useServices();
   const {member} = useMembership();
   const {addTrip} = useTripCommands();
   const returnToLog = useReturnToLog();
-  const members = useMembers().data ?? [member];
   const [params] = useScreenParams('TripCreate');
   const selectVehicle = (vehicleId: string | null): Vehicle =>
     vehicles.find(({id}) => id === vehicleId) ?? vehicles[0];

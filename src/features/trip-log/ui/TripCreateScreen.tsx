@@ -1,6 +1,8 @@
+import {useMembers} from '@/entities/member/model/useMembers';
 import {useVehicles} from '@/entities/vehicle/model/useVehicles';
 import {useMembership} from '@/shared/auth/useSession';
 import {useOpenScreen} from '@/shared/navigation/useOpenScreen';
+import {combineQueryResults} from '@/shared/query/queryResult';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {QueryView} from '@/shared/ui/QueryView';
@@ -31,13 +33,16 @@ function NoVehicleState(): React.JSX.Element {
 
 export function TripCreateScreen(): React.JSX.Element {
   const {t} = useTranslation();
-  const vehiclesQuery = useVehicles();
-  if (vehiclesQuery.data?.length) {
-    return <TripCreateForm vehicles={vehiclesQuery.data} />;
+  const query = combineQueryResults({
+    vehicles: useVehicles(),
+    members: useMembers(),
+  });
+  if (query.data?.vehicles.length) {
+    return <TripCreateForm {...query.data} />;
   }
   return (
     <Screen title={t('tripLog.add')}>
-      <QueryView query={vehiclesQuery}>{() => <NoVehicleState />}</QueryView>
+      <QueryView query={query}>{() => <NoVehicleState />}</QueryView>
     </Screen>
   );
 }

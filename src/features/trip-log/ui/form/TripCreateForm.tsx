@@ -2,6 +2,7 @@ import {FormSelectField} from '@/shared/form/FormFields';
 import {FormScreen} from '@/shared/form/FormScreen';
 import {SubmitWarningSheet} from '@/shared/form/SubmitWarningSheet';
 import {Card} from '@/shared/ui/Card';
+import type {Member} from '@domain/model/member';
 import type {Vehicle} from '@domain/model/vehicle';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,14 +14,18 @@ import {PurposeCard} from './PurposeCard';
 import {TimeFields} from './TimeFields';
 import {VehicleField} from './VehicleField';
 
+interface TripCreateFormProps {
+  vehicles: Vehicle[];
+  members: Member[];
+}
+
 export function TripCreateForm({
   vehicles,
-}: {
-  vehicles: Vehicle[];
-}): React.JSX.Element {
+  members,
+}: TripCreateFormProps): React.JSX.Element {
   const {t} = useTranslation();
   const {form, submission, selectedVehicle, driverOptions, returnToLog} =
-    useTripCreateForm(vehicles);
+    useTripCreateForm(vehicles, members);
 
   return (
     <FormProvider {...form}>
