@@ -92,6 +92,24 @@ describe("a member's form", () => {
     expect(await app.findByText('12가3456 · 배송팀')).toBeOnTheScreen();
   });
 
+  it('keeps a change that another admin saves while it is open', async () => {
+    await app.fill('Department', '배송팀');
+    const {callApi} = await createTestClient(admin);
+    await callApi(
+      'updateMember',
+      buildMemberUpdate(driver, {name: '김도윤 과장', role: 'manager'}),
+    );
+    await app.findByRole('heading', {name: '김도윤 과장'});
+
+    await app.press('Save');
+
+    await app.findByText('Saved');
+    expect(await readStoredDocument('members', driver.id)).toMatchObject({
+      department: '배송팀',
+      role: 'manager',
+    });
+  });
+
   it('sets a start position', async () => {
     await app.press(/Start position/);
     await app.fill('Place name', '성수 창고');

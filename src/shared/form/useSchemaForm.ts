@@ -2,7 +2,6 @@ import {toNestErrors} from '@hookform/resolvers';
 import type {TFunction} from 'i18next';
 import {
   useForm,
-  type DefaultValues,
   type FieldError,
   type FieldValues,
   type Resolver,
@@ -49,14 +48,23 @@ function createResolver<TInput extends FieldValues, TOutput>(
   };
 }
 
-/** Returns a form that validates with a schema of `domain/api`, with errors in the user's language. */
+/**
+ * Returns a form that validates with a schema of `domain/api`, with errors in the user's language.
+ * Untouched fields follow `values`, so that saving does not undo a change that was made elsewhere.
+ */
 export function useSchemaForm<TInput extends FieldValues, TOutput>(
   schema: Schema<TOutput>,
-  defaultValues: TInput,
+  values: TInput,
 ): SchemaForm<TInput, TOutput> {
   const {t} = useTranslation();
   return useForm<TInput, unknown, TOutput>({
-    defaultValues: defaultValues as DefaultValues<TInput>,
+    values,
+    resetOptions: {
+      keepDirtyValues: true,
+      keepDirty: true,
+      keepErrors: true,
+      keepIsSubmitted: true,
+    },
     resolver: createResolver(schema, t),
   });
 }
