@@ -1,15 +1,15 @@
-import {SEOUL_CITY_HALL} from '@dev/fixtures/builders';
+import {buildVehicle, SEOUL_CITY_HALL} from '@dev/fixtures/builders';
 import {buildTrackPoints} from '@dev/fixtures/tripPayloads';
 import {addMonths, toKstMonth} from '@domain/time/kst';
 import {waitFor} from '@testing-library/react-native';
-import {readStoredDocument} from '@tests/support/database';
+import {readStoredDocument, saveDocuments} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
 import {getMapScene} from '@tests/support/map';
 import {createTestCompany} from '@tests/support/testCompany';
 import {createTripClient} from '@tests/support/tripClient';
 import {waitUntil} from '@tests/support/waitUntil';
 
-let app, client, tripId;
+let app, client, tripId, vehicle;
 
 function expectStoredTrip(expectedFields) {
   return waitUntil(async () =>
@@ -20,7 +20,9 @@ function expectStoredTrip(expectedFields) {
 }
 
 beforeEach(async () => {
-  const {vehicle, driver} = await createTestCompany();
+  const testCompany = await createTestCompany();
+  const {driver} = testCompany;
+  vehicle = testCompany.vehicle;
   client = await createTripClient(driver, vehicle);
   tripId = await client.finishTrip({distanceKm: 3.2});
   app = await launchApp({user: driver});
@@ -52,6 +54,27 @@ describe('online', () => {
     await app.press('Save anyway');
 
     await expectStoredTrip({odometerEndKm: 100032});
+  });
+
+  it('asks before a typed reading moves to a vehicle with a distant odometer', async () => {
+    await client.editTrip(tripId, {manualOdometerEndKm: 10004});
+    await saveDocuments('vehicles', [
+      buildVehicle({
+        companyId: vehicle.companyId,
+        plate: '34나7812',
+        initialOdometerKm: 500,
+        odometerKm: 500,
+      }),
+    ]);
+    await app.findByDisplayValue('10,004.0');
+
+    await app.press('Vehicle: 12가3456');
+    await app.press(/34나7812/, 'radio');
+    await app.press('Save');
+
+    expect(
+      await app.findByText(/10,004.0 km is far from the expected 503.2 km/),
+    ).toBeOnTheScreen();
   });
 
   it('keeps both typed text and a change that arrives while the form is open', async () => {

@@ -1,6 +1,10 @@
 import {buildTrip, buildVehicle} from '@dev/fixtures/builders';
 import {buildAddTripPayload} from '@dev/fixtures/tripPayloads';
-import {findImplausibleChange, findImplausibleEntry} from './plausibility';
+import {
+  findImplausibleChange,
+  findImplausibleEntry,
+  findImplausibleMove,
+} from './plausibility';
 
 describe('findImplausibleChange', () => {
   it('finds an end reading without its decimal point', () => {
@@ -38,6 +42,26 @@ describe('findImplausibleChange', () => {
       expect(findImplausibleChange(trip, changes)).toBeNull();
     },
   );
+});
+
+describe('findImplausibleMove', () => {
+  const vehicle = buildVehicle({initialOdometerKm: 50000, odometerKm: 52000});
+
+  it('finds a start reading of the previous vehicle', () => {
+    expect(
+      findImplausibleMove(buildTrip({manualOdometerStartKm: 10000}), vehicle),
+    ).toEqual({type: 'reading', enteredKm: 10000, expectedKm: 50000});
+  });
+
+  it('accepts an end reading that continues the new vehicle', () => {
+    const trip = buildTrip({distanceKm: 300, manualOdometerEndKm: 52300});
+
+    expect(findImplausibleMove(trip, vehicle)).toBeNull();
+  });
+
+  it('accepts automatic readings', () => {
+    expect(findImplausibleMove(buildTrip(), vehicle)).toBeNull();
+  });
 });
 
 describe('findImplausibleEntry', () => {

@@ -35,6 +35,22 @@ function checkDistance(enteredKm: number): ImplausibleValue | null {
     : null;
 }
 
+/** A trip that is new to a vehicle can start anywhere between its initial and current readings. */
+function clampStartReading(startKm: number, vehicle: Vehicle): number {
+  return clamp(startKm, vehicle.initialOdometerKm, vehicle.odometerKm);
+}
+
+function checkReadingPair(
+  startKm: number,
+  endKm: number,
+  vehicle: Vehicle,
+): ImplausibleValue | null {
+  return (
+    checkReading(startKm, clampStartReading(startKm, vehicle)) ??
+    checkDistance(subtractKm(endKm, startKm))
+  );
+}
+
 /** Compares each entered reading with its automatic value, so that correcting a mistyped one asks nothing. */
 export function findImplausibleChange(
   trip: Trip,
@@ -58,22 +74,32 @@ export function findImplausibleChange(
     : checkReading(odometerEndKm, sumKm([odometerStartKm, baseDistanceKm]));
 }
 
-/** A forgotten trip can start anywhere between the vehicle's initial and current readings. */
+/** Checks the manual readings of a trip that moves to `vehicle`, which keeps them as they are. */
+export function findImplausibleMove(
+  trip: Trip,
+  vehicle: Vehicle,
+): ImplausibleValue | null {
+  const {manualOdometerStartKm: startKm, manualOdometerEndKm: endKm} = trip;
+  if (startKm !== null) {
+    return checkReadingPair(startKm, endKm ?? startKm, vehicle);
+  }
+  if (endKm === null) {
+    return null;
+  }
+  const distanceKm = getBaseDistanceKm(trip) ?? 0;
+  const expectedStartKm = clampStartReading(
+    subtractKm(endKm, distanceKm),
+    vehicle,
+  );
+  return checkReading(endKm, sumKm([expectedStartKm, distanceKm]));
+}
+
 export function findImplausibleEntry(
   payload: OperationPayload<'addTrip'>,
   vehicle: Vehicle,
 ): ImplausibleValue | null {
   const {manualOdometerStartKm: startKm, manualOdometerEndKm: endKm} = payload;
-  if (startKm === null || endKm === null) {
-    return checkDistance(payload.manualDistanceKm ?? 0);
-  }
-  const expectedKm = clamp(
-    startKm,
-    vehicle.initialOdometerKm,
-    vehicle.odometerKm,
-  );
-  return (
-    checkReading(startKm, expectedKm) ??
-    checkDistance(subtractKm(endKm, startKm))
-  );
+  return startKm === null || endKm === null
+    ? checkDistance(payload.manualDistanceKm ?? 0)
+    : checkReadingPair(startKm, endKm, vehicle);
 }

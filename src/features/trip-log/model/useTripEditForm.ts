@@ -1,14 +1,20 @@
 import {useTripCommands} from '@/entities/trip/model/useTripCommands';
+import {useVehicles} from '@/entities/vehicle/model/useVehicles';
 import {useSchemaForm, type SchemaForm} from '@/shared/form/useSchemaForm';
 import {
   useWarnedSubmission,
+  type SubmitWarning,
   type WarnedSubmission,
 } from '@/shared/form/useWarnedSubmission';
 import {formatKmValue} from '@/shared/i18n/formatters';
 import {useServices} from '@/shared/services/ServicesContext';
 import type {Trip} from '@domain/model/trip';
 import {parseNumber} from '@domain/text/normalizeText';
-import {findImplausibleChange} from '@domain/trips/plausibility';
+import {
+  findImplausibleChange,
+  findImplausibleMove,
+} from '@domain/trips/plausibility';
+import {applyTripChanges} from '@domain/trips/tripChanges';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toSubmitWarning} from './toSubmitWarning';
@@ -62,35 +68,28 @@ export function useTripEditForm(trip: Trip): TripEditFormModel {
   const {toasts} = useServices();
   const {editTrip} = useTripCommands();
   const returnToLog = useReturnToLog();
+  const vehicles = useVehicles().data;
   const form = useSchemaForm(createTripEditSchema(trip), toTripEditInput(trip));
-  const {reset} = form;
   useAutomaticEndReading(form, trip);
 
-  // A sync or another user can change the trip meanwhile. Untouched fields follow it, so they are not saved as edits.
-  useEffect(() => {
-    reset(toTripEditInput(trip), {
-      keepDirtyValues: true,
-      keepDirty: true,
-      keepErrors: true,
-      keepIsSubmitted: true,
-    });
-  }, [reset, trip]);
+  function findWarning(values: TripEditValues): SubmitWarning | null {
+    const changes = toTripChanges(trip, values);
+    const newVehicle = vehicles?.find(({id}) => id === changes.vehicleId);
+    return toSubmitWarning(
+      t,
+      newVehicle
+        ? findImplausibleMove(applyTripChanges(trip, changes), newVehicle)
+        : findImplausibleChange(trip, changes),
+    );
+  }
 
-  const submission = useWarnedSubmission(
-    form,
-    values =>
-      toSubmitWarning(
-        t,
-        findImplausibleChange(trip, toTripChanges(trip, values)),
-      ),
-    async values => {
-      const changes = toTripChanges(trip, values);
-      if (Object.keys(changes).length > 0) {
-        await editTrip(trip, changes);
-      }
-      toasts.showToast(t('common.saved'));
-    },
-  );
+  const submission = useWarnedSubmission(form, findWarning, async values => {
+    const changes = toTripChanges(trip, values);
+    if (Object.keys(changes).length > 0) {
+      await editTrip(trip, changes);
+    }
+    toasts.showToast(t('common.saved'));
+  });
 
   return {
     form,
