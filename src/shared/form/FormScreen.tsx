@@ -4,7 +4,7 @@ import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 import type {ScreenHeaderProps} from '@/shared/ui/ScreenHeader';
 import {ScrollContent} from '@/shared/ui/ScrollContent';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from './DiscardGuard';
@@ -29,13 +29,14 @@ export function FormScreen({
 }: FormScreenProps): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const handleSaved = useEffectEvent(onSaved ?? navigation.goBack);
 
   useEffect(() => {
-    if (submission.isSaved) {
+    if (submission.isSaved && isFocused) {
       handleSaved();
     }
-  }, [submission.isSaved]);
+  }, [submission.isSaved, isFocused]);
 
   return (
     <Screen {...headerProps}>

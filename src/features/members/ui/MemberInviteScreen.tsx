@@ -2,7 +2,7 @@ import {FormTextField} from '@/shared/form/FormFields';
 import {FormScreen} from '@/shared/form/FormScreen';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Card} from '@/shared/ui/Card';
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useMemberInviteScreen} from '../model/useMemberInviteScreen';
@@ -39,7 +39,10 @@ export function MemberInviteScreen(): React.JSX.Element {
         </FormProvider>
       </Card>
       {linkSheet.isOpen && issuedInvite && (
-        <InviteLinkSheet invite={issuedInvite} onClose={navigation.goBack} />
+        <InviteLinkSheet
+          invite={issuedInvite}
+          onClose={() => navigation.dispatch(StackActions.popTo('Members'))}
+        />
       )}
     </FormScreen>
   );
