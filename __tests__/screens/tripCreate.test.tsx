@@ -70,3 +70,9 @@ it('refuses a date in the future', async () => {
 
   expect(await app.findByText(/This is in the future/)).toBeOnTheScreen();
 });
+
+it('reports an invalid field beside the submit button', async () => {
+  await app.press('Save');
+
+  expect(await app.findByText('Check the marked fields.')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import {BottomBar} from '@/shared/ui/BottomBar';
 import {Button} from '@/shared/ui/Button';
+import {FieldError} from '@/shared/ui/Field';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 import type {ScreenHeaderProps} from '@/shared/ui/ScreenHeader';
@@ -32,6 +33,7 @@ export function FormScreen({
   const isFocused = useIsFocused();
   const handleSaved = useEffectEvent(onSaved ?? navigation.goBack);
 
+  // The user can open another screen during a slow save, and going back would close that one.
   useEffect(() => {
     if (submission.isSaved && isFocused) {
       handleSaved();
@@ -42,6 +44,10 @@ export function FormScreen({
     <Screen {...headerProps}>
       <ScrollContent>{children}</ScrollContent>
       <BottomBar>
+        {/* A date or a time cannot take the focus, so its own error may be scrolled out of view. */}
+        {submission.hasInvalidFields && (
+          <FieldError message={t('common.invalidFields')} />
+        )}
         {submission.errorMessage !== null && (
           <Notice message={submission.errorMessage} />
         )}

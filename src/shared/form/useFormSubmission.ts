@@ -11,6 +11,7 @@ export interface FormSubmission {
   isSubmitting: boolean;
   isSaved: boolean;
   hasUnsavedChanges: boolean;
+  hasInvalidFields: boolean;
   /** Why the last submission failed. The form keeps its values. */
   errorMessage: string | null;
 }
@@ -43,6 +44,7 @@ export function useFormSubmission<TInput extends FieldValues, TOutput>(
     isSubmitting: isRunning,
     isSaved,
     hasUnsavedChanges: form.formState.isDirty && !isSaved,
+    hasInvalidFields: Object.keys(form.formState.errors).length > 0,
     errorMessage,
   };
 }

@@ -16,6 +16,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: 'Offline – showing last data',
+  invalidFields: 'Check the marked fields.',
   loadFailed: 'Could not load this',
   crash: {
     title: 'Gilog ran into a problem',

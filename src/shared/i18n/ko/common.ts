@@ -16,6 +16,7 @@ export const common = {
   showPassword: '비밀번호 보기',
   hidePassword: '비밀번호 숨기기',
   offline: '오프라인 – 마지막 데이터 표시 중',
+  invalidFields: '표시된 항목을 확인해 주세요.',
   loadFailed: '불러오지 못했습니다',
   crash: {
     title: '화면을 표시하지 못했습니다',
