@@ -41,3 +41,13 @@ test('Escape closes a dialog', async () => {
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test("the browser's Back closes a dialog of the section that it leaves", async () => {
+  await page.getByRole('link', {name: 'Settings'}).click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -3,9 +3,16 @@ import {useIsWideScreen} from '@/shared/lib/useIsWideScreen';
 import type {Tone} from '@/shared/theme/tones';
 import {OverlayContainer} from '@gluestack-ui/core/overlay/aria';
 import {FocusScope} from '@gluestack-ui/utils/aria';
+import {NavigationContext} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import {lazy, Suspense, useEffect, type PropsWithChildren} from 'react';
+import {
+  lazy,
+  Suspense,
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {DialogFrame} from './DialogFrame';
@@ -42,8 +49,14 @@ export function Sheet({
 }: SheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const Frame = useIsWideScreen() ? DialogFrame : BottomSheetFrame;
+  const navigation = useContext(NavigationContext);
   useAndroidBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
+  // A link or the browser's Back can leave a screen, which stays mounted with its sheet on top.
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
+  );
 
   return (
     <OverlayContainer accessibilityViewIsModal>
@@ -55,7 +68,7 @@ export function Sheet({
           tabIndex={0}
           onAccessibilityEscape={onClose}
           onKeyUp={event => event.nativeEvent.key === 'Escape' && onClose()}
-          className="flex-1 overflow-hidden web:outline-none">
+          className="flex-1 overflow-hidden web:overflow-clip web:outline-none">
           <Suspense>
             <Frame onClose={onClose}>
               <View className="gap-4">
