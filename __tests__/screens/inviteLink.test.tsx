@@ -49,6 +49,18 @@ it('closes the invite when the session settles only after the acceptance', async
   expect(await app.findByText('Cannot connect')).toBeOnTheScreen();
 });
 
+it('closes the invite when the response to the acceptance was lost', async () => {
+  const app = await launchApp({user: await createTestUser()});
+  await app.findByText('Set up your company');
+  openLinkInRunningApp(`gilog://invite/${token}`);
+  await app.findByText('Accept with this account');
+  app.device.network.setDropsResponses(true);
+
+  await app.press('Accept with this account');
+
+  expect(await app.findByText(CONSENT_TITLE)).toBeOnTheScreen();
+});
+
 it('an existing user joins with their own password', async () => {
   await createTestUser(fields.email);
   const app = await launchFromLink(`${TEST_WEB_URL}/invite/${token}`);

@@ -2,18 +2,24 @@ import type {Session} from '@/shared/auth/session';
 import {useSession} from '@/shared/auth/useSession';
 import {useLanguage} from '@/shared/i18n/useLanguage';
 import {useAsyncAction, type AsyncAction} from '@/shared/lib/useAsyncAction';
-import {useLeaveRootScreen} from '@/shared/navigation/rootNavigation';
 import {useServices} from '@/shared/services/ServicesContext';
 import {newPasswordField} from '@domain/api/accountFields';
 import type {InvitePreview} from '@domain/model/invite';
 import {signInWithEmailAndPassword} from 'firebase/auth';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {useAuthForm, type AuthForm} from './useAuthForm';
 
 const newPasswordSchema = object({password: newPasswordField});
 const currentPasswordSchema = object({password: string().required()});
+
+export interface InviteAcceptanceOptions {
+  token: string;
+  invite: InvitePreview;
+  onAccepted(): void;
+  onReload(): void;
+}
 
 interface InviteAcceptance {
   /** The session from before a running attempt, which signs in and joins in several steps. */
@@ -22,18 +28,17 @@ interface InviteAcceptance {
   joinAsCurrentUser: AsyncAction;
 }
 
-export function useInviteAcceptance(
-  token: string,
-  invite: InvitePreview,
-  reloadInvite: () => void,
-): InviteAcceptance {
+export function useInviteAcceptance({
+  token,
+  invite,
+  onAccepted,
+  onReload,
+}: InviteAcceptanceOptions): InviteAcceptance {
   const {t} = useTranslation();
   const {firebase, callApi, toasts} = useServices();
   const language = useLanguage();
   const session = useSession();
-  const leaveScreen = useLeaveRootScreen();
   const [attemptSession, setAttemptSession] = useState<Session | null>(null);
-  const [isAccepted, setIsAccepted] = useState(false);
 
   async function joinCompany(signIn?: () => Promise<void>): Promise<void> {
     setAttemptSession(session);
@@ -43,10 +48,10 @@ export function useInviteAcceptance(
     } catch (error) {
       setAttemptSession(null);
       // The attempt may have created the account, or found that the link is no longer valid.
-      reloadInvite();
+      onReload();
       throw error;
     }
-    setIsAccepted(true);
+    onAccepted();
     toasts.showToast(
       t('auth.invite.joined', {companyName: invite.companyName}),
     );
@@ -63,16 +68,6 @@ export function useInviteAcceptance(
       }),
   );
   const {run} = useAsyncAction(() => joinCompany());
-
-  useEffect(() => {
-    if (
-      isAccepted &&
-      session.status !== 'signedOut' &&
-      session.status !== 'withoutCompany'
-    ) {
-      leaveScreen();
-    }
-  }, [isAccepted, session.status, leaveScreen]);
 
   return {
     session: attemptSession ?? session,

@@ -3,33 +3,28 @@ import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {InfoRow} from '@/shared/ui/InfoRow';
 import {Notice} from '@/shared/ui/Notice';
-import type {InvitePreview} from '@domain/model/invite';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useInviteAcceptance} from '../model/useInviteAcceptance';
+import {
+  useInviteAcceptance,
+  type InviteAcceptanceOptions,
+} from '../model/useInviteAcceptance';
 import {InvitePasswordForm} from './InvitePasswordForm';
 
-interface InviteAcceptanceProps {
-  token: string;
-  invite: InvitePreview;
-  onReload(): void;
+interface InviteAcceptanceProps extends InviteAcceptanceOptions {
   SignOutSheet: ComponentType<{onClose(): void}>;
 }
 
 /** Offers the way to accept that fits the session: a password, one press, or a sign-out first. */
 export function InviteAcceptance({
-  token,
-  invite,
-  onReload,
   SignOutSheet,
+  ...options
 }: InviteAcceptanceProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {session, passwordForm, joinAsCurrentUser} = useInviteAcceptance(
-    token,
-    invite,
-    onReload,
-  );
+  const {token, invite} = options;
+  const {session, passwordForm, joinAsCurrentUser} =
+    useInviteAcceptance(options);
   const signOutSheet = useDisclosure();
   const hasMembership = 'member' in session;
 

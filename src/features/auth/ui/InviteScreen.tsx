@@ -8,8 +8,9 @@ import {InfoRow} from '@/shared/ui/InfoRow';
 import {SkeletonList} from '@/shared/ui/Skeleton';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
-import type {ComponentType} from 'react';
+import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLeaveAfterJoining} from '../model/useLeaveAfterJoining';
 import {InviteAcceptance} from './InviteAcceptance';
 
 interface InviteScreenProps {
@@ -30,6 +31,8 @@ export function InviteScreen({
     retry,
   } = useCallableQuery('previewInvite', {token});
   const isUnreachable = error?.errorCode === 'unavailable';
+  const [isAccepted, setIsAccepted] = useState(false);
+  useLeaveAfterJoining(isAccepted);
 
   if (invite && (!error || isUnreachable)) {
     return (
@@ -42,6 +45,7 @@ export function InviteScreen({
         <InviteAcceptance
           token={token}
           invite={invite}
+          onAccepted={() => setIsAccepted(true)}
           onReload={retry}
           SignOutSheet={SignOutSheet}
         />
