@@ -74,6 +74,12 @@ describe('rows', () => {
     expect((await exportTaxForm()).worksheet.getCell('I13').value).toBe('=1+1');
   });
 
+  it('makes a row high enough for each line of a note', async () => {
+    await saveTrips({originLabel: '', destLabel: '', note: 'A\nB\nC\nD'});
+
+    expect((await exportTaxForm()).worksheet.getRow(13).height).toBe(67);
+  });
+
   it('stays readable with markup and a control character in a note', async () => {
     await saveTrips({note: '<b>&\u0008'});
 

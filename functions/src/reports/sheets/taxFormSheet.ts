@@ -17,6 +17,7 @@ import {
   getRowRange,
   KM_FORMAT,
   PERCENT_FORMAT,
+  ROW_HEIGHT,
 } from '../workbook/cells';
 import type {RowRange} from '../workbook/printSetup';
 import type {ReportSheet} from '../workbook/writeWorkbook';
@@ -58,7 +59,7 @@ function buildTripRow(trip: ReportTrip, context: ReportContext): Row {
 
 function buildUnrecordedRow({unrecordedKm, gapCount}: TripSummary): Row {
   return createRow(
-    createTextCell('미기록 주행거리', {columnSpan: 5}),
+    createTextCell('미기록 주행거리', {columnSpan: 5, height: ROW_HEIGHT}),
     createNumberCell(unrecordedKm, KM_FORMAT),
     createNumberCell(null, KM_FORMAT),
     createNumberCell(null, KM_FORMAT),

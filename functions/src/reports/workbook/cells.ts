@@ -1,5 +1,6 @@
 import {toKstDate} from '@domain/time/kst';
 import type {EpochMs} from '@domain/time/units';
+import {sumBy} from 'es-toolkit';
 import type {CellObject, Row} from 'write-excel-file/node';
 import type {RowRange} from './printSetup';
 
@@ -122,10 +123,14 @@ export function getRowRange(
 }
 
 function countWrappedLines({value}: CellObject, columnWidth: number): number {
-  // A Hangul character is two characters wide.
-  return typeof value === 'string'
-    ? Math.ceil(value.replace(/[^ -~]/g, '..').length / (columnWidth - 1))
-    : 1;
+  if (typeof value !== 'string') {
+    return 1;
+  }
+  return sumBy(value.split('\n'), line => {
+    // A Hangul character is two characters wide.
+    const lineWidth = line.replace(/[^ -~]/g, '..').length;
+    return Math.max(1, Math.ceil(lineWidth / (columnWidth - 1)));
+  });
 }
 
 /** Gives a table row a height that fits its longest text. A spreadsheet's automatic height has no padding. */
