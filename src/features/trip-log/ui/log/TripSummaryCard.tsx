@@ -21,7 +21,11 @@ export function TripSummaryCard({
         'gap-3 rounded-3xl p-5',
         isWideScreen && 'flex-row items-center gap-12 px-6',
       )}>
-      <View className="flex-row flex-wrap justify-between gap-x-8">
+      <View
+        className={cn(
+          'flex-row flex-wrap justify-between gap-y-2',
+          isWideScreen ? 'gap-x-8' : 'gap-x-2',
+        )}>
         <View accessible>
           <Text className="text-sm text-foregroundMuted">
             {t('tripLog.summary.total')}
@@ -32,7 +36,7 @@ export function TripSummaryCard({
           </Text>
         </View>
         {summary.businessUsePercent !== null && (
-          <View accessible className="items-end gap-1.5">
+          <View accessible className="gap-1.5">
             <Text className="text-sm text-foregroundMuted">
               {t('tripLog.summary.businessUse')}
             </Text>
