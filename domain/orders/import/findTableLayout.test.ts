@@ -94,6 +94,26 @@ it("takes the recipient's columns when the sender's have the same titles", () =>
   expect(parseCells(rows).orders).toMatchObject([FLORIST]);
 });
 
+it('reads a header of two rows with merged cells', () => {
+  const rows = [
+    ['받는 분', '', '주소', '배송시간', ''],
+    ['성명', '연락처', '', '시작', '종료'],
+    ['푸른꽃집', PHONE, ADDRESS, '09:00', '12:00'],
+  ];
+
+  expect(parseCells(rows)).toMatchObject({
+    orders: [
+      {
+        ...FLORIST,
+        phoneNumber: PHONE,
+        windowStart: '09:00',
+        windowEnd: '12:00',
+      },
+    ],
+    errors: [],
+  });
+});
+
 it('skips a letterhead, a repeated header and a total row', () => {
   const rows = [
     ['상호', '길상사', '주소', OTHER_ADDRESS, '전화', PHONE],

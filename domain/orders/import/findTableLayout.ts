@@ -49,14 +49,14 @@ export function findTableLayout({format, rows}: Table): TableLayout {
       isInferred: true,
     };
   }
-  const header = contentRows[found.index];
+  const headerRow = contentRows[found.index];
   return {
-    header,
+    header: {...headerRow, cells: found.titles},
     // Joined exports and printed pages repeat the header.
     dataRows: contentRows
       .slice(found.index + 1)
-      .filter(row => !isEqual(row.cells, header.cells)),
-    mapping: mapColumnTitles(header.cells, contentRows[found.index - 1]?.cells),
+      .filter(row => !isEqual(row.cells, headerRow.cells)),
+    mapping: mapColumnTitles(found.titles, contentRows[found.index - 1]?.cells),
     isInferred: false,
   };
 }
