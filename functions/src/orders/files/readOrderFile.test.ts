@@ -88,6 +88,17 @@ describe('a workbook with several sheets', () => {
     });
   });
 
+  it('omits a hidden sheet', async () => {
+    const bytes = await buildOrderWorkbook(SHEETS, workbook => {
+      workbook.getWorksheet('오전').state = 'hidden';
+    });
+
+    expect((await parseFile('orders.xlsx', bytes)).sheetNames).toEqual([
+      '안내',
+      '오후',
+    ]);
+  });
+
   it('parses the sheet at sheetIndex', async () => {
     const {orders} = await parseFile(
       'orders.xlsx',

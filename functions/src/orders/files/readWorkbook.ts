@@ -2,11 +2,16 @@ import {ApiError} from '@domain/api/errors';
 import {cleanCell, hasContent} from '@domain/orders/import/tableRows';
 import type {Sheet} from '@domain/orders/import/types';
 import {MS_PER_MINUTE} from '@domain/time/units';
+import {strFromU8, unzipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import {assertWorkbookLimits} from './assertWorkbookLimits';
 
 /** A cell that has only a time falls on the workbook's epoch, which is in 1899 or 1904. */
 const LATEST_EPOCH_YEAR = 1904;
+
+const WORKBOOK_PATH = 'xl/workbook.xml';
+const SHEET_TAG = /<(?:\w+:)?sheet\s[^<]*/g;
+const HIDDEN_STATE = / state="(hidden|veryHidden)"/;
 
 /** The library returns the cell's wall clock as UTC, up to 1 ms early. */
 function formatDateCell(cell: Date): string {
@@ -30,11 +35,20 @@ function formatCell(cell: unknown): string {
   return cell instanceof Date ? formatDateCell(cell) : cleanCell(String(cell));
 }
 
+/** Returns whether each sheet is visible, which the library does not report. */
+function readSheetVisibility(bytes: Uint8Array): boolean[] {
+  const files = unzipSync(bytes, {filter: ({name}) => name === WORKBOOK_PATH});
+  const tags = strFromU8(files[WORKBOOK_PATH]).match(SHEET_TAG) ?? [];
+  return tags.map(tag => !HIDDEN_STATE.test(tag));
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     assertWorkbookLimits(bytes);
     const sheets = await readExcelFile(bytes);
-    return sheets.map(({sheet, data}) => ({
+    const visibility = readSheetVisibility(bytes);
+    const visibleSheets = sheets.filter((_sheet, index) => visibility[index]);
+    return visibleSheets.map(({sheet, data}) => ({
       name: sheet,
       format: 'cells',
       rows: data
