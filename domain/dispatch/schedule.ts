@@ -11,7 +11,7 @@ export const SERVICE_MS = 5 * MS_PER_MINUTE;
 export interface Visit
   extends Position, Pick<DeliveryDetails, 'windowStart' | 'windowEnd'> {}
 
-export interface ScheduleVisit extends Visit {
+interface ScheduleVisit extends Visit {
   /** The driver loads at `startPosition` before this stop. */
   requiresPickup?: boolean;
 }

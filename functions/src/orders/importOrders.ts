@@ -2,14 +2,15 @@ import type {CallableRequest} from '@domain/api/callables';
 import type {Order} from '@domain/model/order';
 import {createImportedTest} from '@domain/orders/import/findDuplicates';
 import {applyPosition, buildNewOrder} from '@domain/orders/orderChanges';
-import {partition, uniqBy} from 'es-toolkit';
+import {differenceBy, partition, uniqBy} from 'es-toolkit';
 import type {Handler} from '../callable/handler';
 import {getCollection, runTransaction} from '../database/database';
+import {readDocumentsByIds} from '../database/readDocumentsByIds';
 import {
   getSavedAddressId,
   readSavedPositions,
 } from '../geocoding/savedAddresses';
-import {readImportedOrders, readOrdersById} from './readOrders';
+import {readImportedOrders} from './readOrders';
 
 /** With padded row numbers, an import's ids sort in the order of its rows. */
 const ROW_NUMBER_DIGITS = 7;
@@ -40,7 +41,9 @@ export const importOrders: Handler<'importOrders'> = async (
 
   return runTransaction(async transaction => {
     const [storedOrders, importedOrders] = await Promise.all([
-      readOrdersById(
+      readDocumentsByIds(
+        'orders',
+        member.companyId,
         orders.map(order => order.id),
         transaction,
       ),
@@ -50,9 +53,7 @@ export const importOrders: Handler<'importOrders'> = async (
     const isInOtherImport = createImportedTest(
       importedOrders.filter(({id}) => !id.startsWith(`${request.importId}-`)),
     );
-    const unsavedOrders = orders.filter(
-      (_order, index) => !storedOrders[index],
-    );
+    const unsavedOrders = differenceBy(orders, storedOrders, order => order.id);
     const [skippedOrders, newOrders] = partition(
       unsavedOrders,
       isInOtherImport,

@@ -43,15 +43,3 @@ export async function readImportedOrders(
   );
   return results.flat();
 }
-
-/** Reads in one request. The result has `undefined` for an id that does not exist. */
-export async function readOrdersById(
-  orderIds: readonly string[],
-  transaction: Transaction,
-): Promise<(Order | undefined)[]> {
-  const orders = getCollection('orders');
-  const snapshots = await transaction.getAll(
-    ...orderIds.map(id => orders.doc(id)),
-  );
-  return snapshots.map(snapshot => snapshot.data());
-}
