@@ -11,7 +11,7 @@ import type {Order} from '@domain/model/order';
 import type {OrderFields} from '@domain/orders/orderChanges';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {pick} from 'es-toolkit';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 const EMPTY_DETAILS = {
@@ -56,10 +56,8 @@ export function useOrderCreateForm(): OrderFormModel & {
   };
 }
 
-export function useOrderEditForm(order: Order): OrderFormModel {
-  const {t} = useTranslation();
-  const {callApi, toasts} = useServices();
-  const form = useSchemaForm<OrderFields, OrderFields>(orderFieldsSchema, {
+function toFormValues(order: Order): OrderFields {
+  return {
     ...pick(order, [
       'label',
       'address',
@@ -69,7 +67,26 @@ export function useOrderEditForm(order: Order): OrderFormModel {
     ]),
     phoneNumber: order.phoneNumber ?? '',
     instructions: order.instructions ?? '',
-  });
+  };
+}
+
+export function useOrderEditForm(order: Order): OrderFormModel {
+  const {t} = useTranslation();
+  const {callApi, toasts} = useServices();
+  const form = useSchemaForm<OrderFields, OrderFields>(
+    orderFieldsSchema,
+    toFormValues(order),
+  );
+  // Save sends every field, so the untouched ones follow another manager's changes.
+  const {reset} = form;
+  useEffect(() => {
+    reset(toFormValues(order), {
+      keepDirtyValues: true,
+      keepDirty: true,
+      keepErrors: true,
+      keepIsSubmitted: true,
+    });
+  }, [reset, order]);
   const submission = useFormSubmission(form, async fields => {
     await callApi('updateOrder', {...fields, orderId: order.id});
     toasts.showToast(t('common.saved'));
