@@ -1,7 +1,13 @@
 import {buildOrder} from '@dev/fixtures/builders';
 import {savePublishedRoute} from '@dev/fixtures/savePublishedRoute';
+import {generateId} from '@domain/model/generateId';
 import {addDays, toKstDate} from '@domain/time/kst';
-import {saveDocuments} from '@tests/support/database';
+import {act} from '@testing-library/react-native';
+import {
+  readStoredDocument,
+  saveDocuments,
+  updateStoredDocument,
+} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
 import {getMapScene, panMapTo} from '@tests/support/map';
 import {createTestCompany} from '@tests/support/testCompany';
@@ -27,6 +33,15 @@ async function openOrders(orders = []) {
   return app;
 }
 
+/** Holds the responses of `app`'s callables until the returned function is called. Listeners still update. */
+function holdResponses({runtime: {services}}) {
+  const {callApi} = services;
+  const release = Promise.withResolvers();
+  services.callApi = (name, request) =>
+    callApi(name, request).finally(() => release.promise);
+  return () => act(async () => release.resolve());
+}
+
 it('shows the pin of an added order', async () => {
   const app = await openOrders();
 
@@ -50,6 +65,49 @@ it('shows an edit on the order detail', async () => {
   await app.press('Save');
 
   expect(await app.findByText('010-0000-7001')).toBeOnTheScreen();
+});
+
+describe('when another manager changes the order that is being edited', () => {
+  let app, orderId;
+
+  beforeEach(async () => {
+    orderId = generateId();
+    app = await openOrders([{id: orderId, label: '푸른꽃집'}]);
+    await app.press(/푸른꽃집/);
+    await app.press('Edit order');
+    await app.fill('Phone', '01000007001');
+    await updateStoredDocument('orders', orderId, {label: '달빛서점'});
+    await app.findAllByText('달빛서점', {includeHiddenElements: true});
+  });
+
+  it('saves both changes', async () => {
+    await app.press('Save');
+
+    await app.findByText('010-0000-7001');
+    expect(await readStoredDocument('orders', orderId)).toMatchObject({
+      label: '달빛서점',
+    });
+  });
+
+  it('still asks before discarding the typed text', async () => {
+    await app.press('Back');
+
+    expect(await app.findByText('Keep editing')).toBeOnTheScreen();
+  });
+});
+
+it('stays on the order when a pin is saved after the user has gone back', async () => {
+  const app = await openOrders([{label: '푸른꽃집'}]);
+  const releaseResponses = holdResponses(app);
+  await app.press(/푸른꽃집/);
+  await app.press('Move pin');
+  await app.press('Use this location');
+  await app.press('Back');
+
+  await releaseResponses();
+
+  await app.findByText(/^Location saved/);
+  expect(app.getByText('Timeline')).toBeOnTheScreen();
 });
 
 it('returns to the list after deleting an order of a published route', async () => {
@@ -141,6 +199,24 @@ describe('orders that need a location', () => {
     await app.press('Search again');
 
     expect(await app.findByText('No orders need a location')).toBeOnTheScreen();
+  });
+
+  it("keeps the next order's sheet open when a correction's response arrives late", async () => {
+    const app = await openOrders([
+      {...UNLOCATED, address: '꽃시장 가동'},
+      {...UNLOCATED, address: '꽃시장 나동'},
+    ]);
+    const releaseResponses = holdResponses(app);
+    await app.press(/꽃시장 가동/);
+    await app.press('Fix address');
+    await app.fill('Address', '서울 서초구 강남대로 27');
+    await app.press('Search again');
+    await app.press(/꽃시장 나동/);
+
+    await releaseResponses();
+
+    await app.findByText(/^Location saved/, {includeHiddenElements: true});
+    expect(app.getByText('Pick on map')).toBeOnTheScreen();
   });
 
   it('shows the next one after Skip', async () => {

@@ -98,7 +98,9 @@ export function useOrdersScreen(): OrdersScreenModel {
     unlocatedOrder: allOrders.find(
       ({id, status}) => id === sheetOrderId && status === 'needs_location',
     ),
-    closeLocationSheet: () => setSheetOrderId(null),
+    // A correction's response can arrive after the next order's sheet has opened.
+    closeLocationSheet: () =>
+      setSheetOrderId(openId => (openId === sheetOrderId ? null : openId)),
     openOrder: ({id, status}) =>
       status === 'needs_location'
         ? setSheetOrderId(id)

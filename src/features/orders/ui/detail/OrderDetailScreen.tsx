@@ -4,10 +4,10 @@ import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
 import type {Order} from '@domain/model/order';
-import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
+import {useCloseScreen} from '../../model/useCloseScreen';
 import {DeleteOrdersSheet} from '../DeleteOrdersSheet';
 import {OrderLoader} from '../OrderLoader';
 import {CreatedOrderBar, RescheduleBar} from './OrderBottomBars';
@@ -15,7 +15,7 @@ import {OrderDetailContent} from './OrderDetailContent';
 
 function OrderActions({order}: {order: Order}): React.JSX.Element {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const openScreen = useOpenScreen();
   const deleteSheet = useDisclosure();
   return (
@@ -35,7 +35,7 @@ function OrderActions({order}: {order: Order}): React.JSX.Element {
       {deleteSheet.isOpen && (
         <DeleteOrdersSheet
           orders={[order]}
-          onDeleted={navigation.goBack}
+          onDeleted={closeScreen}
           onClose={deleteSheet.close}
         />
       )}

@@ -1,13 +1,13 @@
 import {useScreenParams} from '@/shared/navigation/useScreenParams';
 import {Screen} from '@/shared/ui/Screen';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useCloseScreen} from '../../model/useCloseScreen';
 import {OrderLoader} from '../OrderLoader';
 import {OrderPositionPicker} from './OrderPositionPicker';
 
 export function OrderPinScreen(): React.JSX.Element {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [{orderId}] = useScreenParams('OrderPin');
   const title = t('orders.location.title');
   return (
@@ -17,7 +17,7 @@ export function OrderPinScreen(): React.JSX.Element {
           <OrderPositionPicker
             key={order.id}
             order={order}
-            onSaved={navigation.goBack}
+            onSaved={closeScreen}
           />
         </Screen>
       )}
