@@ -14,6 +14,13 @@ type DraftCommand =
 
 type DraftAction = DraftCommand | DraftEdit;
 
+interface ActionRun {
+  action: DraftAction;
+  /** The day's `version` before the action. */
+  baseVersion: number;
+  previewColumns: BoardColumn[] | null;
+}
+
 export interface DraftActions {
   /** The stored columns, or their preview while an edit is being saved. */
   columns: BoardColumn[];
@@ -30,7 +37,7 @@ function sendAction(
   callApi: ApiClient,
   action: DraftAction,
   request: CallableRequest<DraftCommand>,
-): Promise<{version: number}> {
+): Promise<unknown> {
   if (typeof action === 'string') {
     return callApi(action, request);
   }
@@ -46,44 +53,43 @@ export function useDraftActions(
 ): DraftActions {
   const {t} = useTranslation();
   const {toasts} = useServices();
-  const [runningAction, setRunningAction] = useState<DraftAction | null>(null);
+  const [lastRun, setLastRun] = useState<ActionRun | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
-  // A response can arrive before the listener reports its version.
-  const [responseVersion, setResponseVersion] = useState(0);
-  const [preview, setPreview] = useState<{
-    columns: BoardColumn[];
-    baseVersion: number;
-  } | null>(null);
-  const columns =
-    preview && version <= preview.baseVersion ? preview.columns : storedColumns;
 
-  const {run: runAction} = useAsyncAction(async (action: DraftAction) => {
-    const expectedVersion = Math.max(version, responseVersion);
-    setRunningAction(action);
-    setFailure(null);
-    if (typeof action !== 'string') {
-      setPreview({
-        columns: previewEdit(columns, action),
-        baseVersion: expectedVersion,
+  const {run: runAction, isRunning} = useAsyncAction(
+    async (action: DraftAction) => {
+      setLastRun({
+        action,
+        baseVersion: version,
+        previewColumns:
+          typeof action === 'string'
+            ? null
+            : previewEdit(storedColumns, action),
       });
-    }
-    try {
-      const request = {serviceDate, expectedVersion};
-      setResponseVersion((await sendAction(callApi, action, request)).version);
-      if (action === 'publishDraft') {
-        toasts.showToast(t('dispatch.toasts.published'));
-      } else if (action === 'discardDraft') {
-        toasts.showToast(t('dispatch.toasts.discarded'));
+      setFailure(null);
+      try {
+        await sendAction(callApi, action, {
+          serviceDate,
+          expectedVersion: version,
+        });
+        if (action === 'publishDraft') {
+          toasts.showToast(t('dispatch.toasts.published'));
+        } else if (action === 'discardDraft') {
+          toasts.showToast(t('dispatch.toasts.discarded'));
+        }
+      } catch (error) {
+        setLastRun(null);
+        setFailure(error);
       }
-    } catch (error) {
-      setPreview(null);
-      setFailure(error);
-    }
-    setRunningAction(null);
-  });
+    },
+  );
+
+  // The response and the listener's update arrive in either order, and an action ends with the later one.
+  const unreportedRun = lastRun?.baseVersion === version ? lastRun : null;
+  const runningAction = (isRunning ? lastRun : unreportedRun)?.action ?? null;
 
   return {
-    columns,
+    columns: unreportedRun?.previewColumns ?? storedColumns,
     runningAction,
     isDisabled: !useIsOnline() || runningAction !== null,
     failure,
