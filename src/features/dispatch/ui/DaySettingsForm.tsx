@@ -46,7 +46,7 @@ function WorkingRow({
 export function DaySettingsForm({board}: BoardProps): React.JSX.Element {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {serviceDate, departureTime} = board.day;
+  const {serviceDate, departureTime, lastPublication} = board.day;
   const members = sortBy(board.activeMembers, [
     ({role}) => ROLES.indexOf(role),
   ]);
@@ -60,7 +60,11 @@ export function DaySettingsForm({board}: BoardProps): React.JSX.Element {
       <DateTimeField
         mode="time"
         label={t('dispatch.settings.departureTime')}
-        hint={t('dispatch.settings.departureHint')}
+        hint={t(
+          lastPublication
+            ? 'dispatch.settings.publishedDepartureHint'
+            : 'dispatch.settings.departureHint',
+        )}
         value={departureTime}
         onChange={board.setDepartureTime}
       />

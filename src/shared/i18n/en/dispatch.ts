@@ -49,6 +49,8 @@ export const dispatch = {
     title: 'Drivers and departure',
     departureTime: 'Departure time',
     departureHint: 'Once this time has passed, ETAs count from now.',
+    publishedDepartureHint:
+      'A published route keeps its time until you change and publish it again.',
     workingToday: 'Working today',
     workingOn: 'Working on {{date}}',
     switchLabel: '{{name}} is working',

@@ -49,6 +49,8 @@ export const dispatch = {
     title: '근무 기사와 출발 시각',
     departureTime: '출발 시각',
     departureHint: '이 시각이 지났으면 지금 출발하는 것으로 계산합니다.',
+    publishedDepartureHint:
+      '이미 확정한 경로에는 배차를 바꿔 다시 확정할 때 적용됩니다.',
     workingToday: '오늘 근무',
     workingOn: '{{date}} 근무',
     switchLabel: '{{name}} 근무',
