@@ -4,6 +4,7 @@ import {updateStoredDocument} from '@tests/support/database';
 import {launchApp} from '@tests/support/launchApp';
 import {getMapScene, pressMapStop} from '@tests/support/map';
 import {createDraftBoard, createTestBoard} from '@tests/support/testBoard';
+import {disableNetwork} from 'firebase/firestore';
 
 async function openBoard(board) {
   const app = await launchApp({user: board.admin});
@@ -53,6 +54,26 @@ describe('before dispatch', () => {
     expect(
       await app.findByText('2 stops · 10.0 km · ends 08:04'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows Auto dispatch as running until the listener reports the draft', async () => {
+    const board = await createTestBoard();
+    await board.addOrder('A');
+    const app = await launchApp({user: board.admin});
+    const {services} = app.runtime;
+    const {callApi} = services;
+    let response;
+    services.callApi = async (name, request) => {
+      await disableNetwork(services.firebase.firestore);
+      response = await callApi(name, request);
+      return response;
+    };
+    await app.press('Next day');
+
+    await app.press('Auto dispatch');
+    await waitFor(() => expect(response).toEqual({version: 1}));
+
+    expect(app.getByText('Finding the shortest routes')).toBeOnTheScreen();
   });
 
   it('links to the excluded orders', async () => {
@@ -184,6 +205,42 @@ describe('with a draft', () => {
 
     await app.findByText('Draft discarded');
     await expectRows(app, []);
+  });
+
+  it('closes the discard confirmation when another manager publishes', async () => {
+    await app.press('Discard draft');
+    await app.findByText('Discard this draft?');
+
+    await board.call('publishDraft');
+
+    await app.findByText('Published', {includeHiddenElements: true});
+    await waitFor(() =>
+      expect(app.queryByText('Discard this draft?')).toBeNull(),
+    );
+  });
+
+  it('does not reopen the sheet of a stop that left the board and returned', async () => {
+    const {id} = await board.addOrder('Late');
+    await app.press(/^Unassigned/, 'radio');
+    await app.press(/Late/);
+    await app.findByText('Assign to driver');
+    await updateStoredDocument('orders', id, {status: 'needs_location'});
+    await app.findByText('1 order excluded: no location');
+
+    await updateStoredDocument('orders', id, {status: 'ready'});
+
+    await app.press(/^Unassigned/, 'radio');
+    expect(app.queryByText('Assign to driver')).toBeNull();
+  });
+
+  it('says that a new departure time leaves published routes unchanged', async () => {
+    await board.call('publishDraft');
+
+    await app.press('Drivers and departure');
+
+    expect(
+      await app.findByText(/A published route keeps its time/),
+    ).toBeOnTheScreen();
   });
 
   it('gives the reason as soon as the draft is out of date', async () => {

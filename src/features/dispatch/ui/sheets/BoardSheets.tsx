@@ -1,19 +1,22 @@
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Sheet} from '@/shared/ui/Sheet';
 import {isPending} from '@domain/deliveries/progress';
+import type {TFunction} from 'i18next';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import type {ReactNode} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {BoardProps} from '../../model/useBoard';
+import type {BoardModel, BoardProps} from '../../model/useBoard';
 import {findStopColumn} from '../../model/useBoardSelection';
 import {DaySettingsForm} from '../DaySettingsForm';
 import {MoveSheet} from './MoveSheet';
 import {StopSheet} from './StopSheet';
 
-/** Renders the open sheet, unless its subject has left the board. */
-export function BoardSheets({board}: BoardProps): ReactNode {
-  const {t} = useTranslation();
+/** Returns `null` if no sheet is open, or its stop or draft has left the board. */
+function renderSheet(
+  t: TFunction,
+  board: BoardModel,
+): React.JSX.Element | null {
   const {sheet, columns, closeSheet} = board;
 
   switch (sheet?.type) {
@@ -29,7 +32,7 @@ export function BoardSheets({board}: BoardProps): ReactNode {
         </Sheet>
       );
     case 'discard':
-      return (
+      return board.hasDraft ? (
         <ConfirmSheet
           title={t('dispatch.discard.title')}
           message={t('dispatch.discard.message')}
@@ -39,7 +42,7 @@ export function BoardSheets({board}: BoardProps): ReactNode {
           onConfirm={() => board.runAction('discardDraft')}
           onClose={closeSheet}
         />
-      );
+      ) : null;
     case 'stop':
     case 'moveStop': {
       const column = findStopColumn(columns, sheet.orderId);
@@ -56,7 +59,25 @@ export function BoardSheets({board}: BoardProps): ReactNode {
     case 'moveColumn': {
       const column = columns.find(({driverId}) => driverId === sheet.driverId);
       const stops = column?.stops.filter(isPending) ?? [];
-      return stops.length > 0 && <MoveSheet board={board} stops={stops} />;
+      return stops.length > 0 ? (
+        <MoveSheet board={board} stops={stops} />
+      ) : null;
     }
   }
+}
+
+export function BoardSheets({board}: BoardProps): React.JSX.Element | null {
+  const {t} = useTranslation();
+  const {sheet, closeSheet} = board;
+  const element = renderSheet(t, board);
+
+  // A sheet that stayed open would reappear with its stop or the next draft.
+  const hasLostSubject = sheet !== null && element === null;
+  useEffect(() => {
+    if (hasLostSubject) {
+      closeSheet();
+    }
+  }, [hasLostSubject, closeSheet]);
+
+  return element;
 }
