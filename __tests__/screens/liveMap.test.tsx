@@ -12,6 +12,7 @@ import {shiftSystemTime} from '@tests/support/shiftSystemTime';
 import {createTestClient} from '@tests/support/testClient';
 import {createTestCompany, createTestMember} from '@tests/support/testCompany';
 import {waitUntil} from '@tests/support/waitUntil';
+import {difference} from 'es-toolkit';
 
 const POSITION = {lat: 37.5, lng: 127.05};
 
@@ -56,18 +57,23 @@ it("measures a position's age against the server when the manager's clock is wro
   await waitForMarkers(app, [{isStale: false}]);
 });
 
-it('moves a marker without rendering the driver list', async () => {
+it("moves a marker without rendering the driver's card or stops", async () => {
   await savePublishedRoute(driver, {orders: [{label: 'Library'}]});
   await sharePosition(POSITION);
   const app = await openLiveMap();
-  await waitForMarkers(app, [{position: POSITION}]);
-  const getListProps = () => app.getByText('Next: Library').props;
-  const listProps = getListProps();
+  await pressMapDriver(app, '김도윤');
+  await app.findByRole('listitem');
+  // Each render gives an element a new props object.
+  const getListProps = () =>
+    ['Just now', 'Next: Library', /^ETA/].map(
+      text => app.getByText(text).props,
+    );
+  const previousProps = getListProps();
 
   await sharePosition({...POSITION, lat: 37.51});
 
   await waitForMarkers(app, [{position: {lat: 37.51}}]);
-  expect(getListProps()).toBe(listProps);
+  expect(difference(getListProps(), previousProps)).toEqual([]);
 });
 
 it('says why each driver without a marker has none', async () => {

@@ -26,7 +26,8 @@ function PanelBackground(): React.JSX.Element {
 
 function AllDriversButton({onPress}: {onPress(): void}): React.JSX.Element {
   const {t} = useTranslation();
-  useAndroidBackButton(onPress);
+  // The screen stays mounted behind other sections, where it must not take the back button.
+  useAndroidBackButton(onPress, useIsFocused());
   return (
     <Button
       title={t('liveMap.allDrivers')}
@@ -41,12 +42,10 @@ function AllDriversButton({onPress}: {onPress(): void}): React.JSX.Element {
 
 function PanelHeading({fleet}: {fleet: Fleet}): React.JSX.Element {
   const {t} = useTranslation();
-  // The screen stays mounted behind other sections, where it must not take the back button.
-  const isFocused = useIsFocused();
   const progress = computeFleetProgress(fleet.entries);
   return (
     <View className="-mt-2 min-h-11 flex-row items-center justify-between gap-3 px-5">
-      {fleet.selectedEntry && isFocused ? (
+      {fleet.selectedEntry ? (
         <AllDriversButton onPress={() => fleet.selectDriver(undefined)} />
       ) : (
         <Text role="heading" aria-level={2} className="text-lg font-bold">
