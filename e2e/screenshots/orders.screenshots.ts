@@ -185,6 +185,20 @@ test('order import', async ({openApp}) => {
   await captureVariants(page, 'order-import-columns', admin);
   await pressButton(page, '취소');
 
+  await chooseFile(
+    '주간 배송.xlsx',
+    await buildOrderWorkbook({
+      주문: [
+        ['받는 분', '주소', '배송희망일'],
+        ['푸른꽃집', '서울 강남구 테헤란로 152', '2020-03-01'],
+        ['달빛서점', '서울 마포구 월드컵로 212'],
+      ],
+    }),
+  );
+  await expect(page.getByText('배송일이 다른 1건 제외')).toBeVisible();
+  await captureState(page, 'order-import-other-date');
+  await pressButton(page, '다시 입력');
+
   const lines = PUBLIC_BUILDINGS.map(
     ({name, address}) => `${name}, ${address}`,
   );
