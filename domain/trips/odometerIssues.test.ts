@@ -34,10 +34,10 @@ describe('listOdometerIssues', () => {
 });
 
 describe('planPersonalTrip', () => {
-  /** Returns a 10 km trip with `manualReadings` and the personal trip that resolves its issue. */
-  function resolveIssue(manualReadings) {
+  /** Returns a 10 km trip with `fields` and the personal trip that resolves its issue. */
+  function resolveIssue(fields) {
     const [trip] = recomputeOdometerChain(
-      [buildTrip({gpsDistanceKm: 10, ...manualReadings})],
+      [buildTrip({gpsDistanceKm: 10, ...fields})],
       10000,
     );
     const {personalTrip, clearsManualStart} = planPersonalTrip(
@@ -45,7 +45,7 @@ describe('planPersonalTrip', () => {
       listOdometerIssues(trip)[0],
     );
     return [
-      createManualTrip({...personalTrip, tripId: 'personal-1'}, buildMember()),
+      createManualTrip(personalTrip, buildMember()),
       clearsManualStart ? {...trip, manualOdometerStartKm: null} : trip,
     ];
   }
@@ -65,6 +65,17 @@ describe('planPersonalTrip', () => {
       personalKm: 50,
       totalKm: 60,
     });
+  });
+
+  it('inserts the personal trip between two trips with one startedAt', () => {
+    const trips = [
+      buildTrip({id: 'a1', startedAt: 0, gpsDistanceKm: 20}),
+      ...resolveIssue({id: 'b1', startedAt: 0, manualOdometerStartKm: 10030}),
+    ];
+
+    expect(
+      recomputeOdometerChain(trips, 10000).map(trip => trip.odometerEndKm),
+    ).toEqual([10020, 10030, 10040]);
   });
 
   it('shrinks the personal trip when a missing trip syncs', () => {

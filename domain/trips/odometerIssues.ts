@@ -1,6 +1,7 @@
 import type {OperationPayload} from '../api/callables';
 import {subtractKm, sumKm} from '../geo/tenths';
 import type {Trip} from '../model/trip';
+import {generatePrecedingTripId} from './manualTripIds';
 import {getOverlapKm, getUnrecordedKm} from './odometerGaps';
 
 // GPS and an odometer differ by a few percent; a larger excess is driving that nobody recorded.
@@ -33,7 +34,7 @@ export function listOdometerIssues(trip: Trip): OdometerIssue[] {
 }
 
 interface PersonalTripPlan {
-  personalTrip: Omit<OperationPayload<'addTrip'>, 'tripId'>;
+  personalTrip: OperationPayload<'addTrip'>;
   /** The personal trip takes over the manual start reading, so the existing trip must drop it. */
   clearsManualStart: boolean;
 }
@@ -48,14 +49,14 @@ export function planPersonalTrip(
 ): PersonalTripPlan {
   const isExcess = issue.type === 'excess';
   const manualOdometerStartKm = isExcess ? trip.manualOdometerStartKm : null;
-  const startedAt = trip.startedAt - 1;
   return {
     clearsManualStart: manualOdometerStartKm !== null,
     personalTrip: {
+      tripId: generatePrecedingTripId(trip.id),
       driverId: trip.driverId,
       vehicleId: trip.vehicleId,
-      startedAt,
-      endedAt: startedAt,
+      startedAt: trip.startedAt,
+      endedAt: trip.startedAt,
       purpose: 'personal',
       manualDistanceKm: null,
       manualOdometerStartKm,

@@ -6,7 +6,6 @@ import {
   type OdometerIssue,
 } from '@domain/trips/odometerIssues';
 import {useTranslation} from 'react-i18next';
-import {generateManualTripId} from './generateManualTripId';
 
 export function useAddPersonalTrip(
   trip: Trip,
@@ -18,7 +17,7 @@ export function useAddPersonalTrip(
 
   return async () => {
     const {personalTrip, clearsManualStart} = planPersonalTrip(trip, issue);
-    await addTrip({...personalTrip, tripId: generateManualTripId()});
+    await addTrip(personalTrip);
     if (clearsManualStart) {
       await editTrip(trip, {manualOdometerStartKm: null});
     }

@@ -11,11 +11,11 @@ import type {Option} from '@/shared/ui/option';
 import {hasRole, type Member} from '@domain/model/member';
 import type {Vehicle} from '@domain/model/vehicle';
 import {MS_PER_MINUTE} from '@domain/time/units';
+import {generateManualTripId} from '@domain/trips/manualTripIds';
 import {findImplausibleEntry} from '@domain/trips/plausibility';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {generateManualTripId} from './generateManualTripId';
 import {toSubmitWarning} from './toSubmitWarning';
 import {
   toAddTripPayload,
