@@ -149,6 +149,15 @@ describe('Fuel settlement', () => {
     expect(await app.findByRole('button', {name: /₩10,000/})).toBeOnTheScreen();
   });
 
+  it('shows the exported amount after a trip has synced meanwhile', async () => {
+    await app.findByText('1 edited');
+    await saveTrips({startedAt: Date.now(), distanceKm: 10});
+
+    await app.press('Export settlement');
+
+    expect(await app.findByRole('button', {name: /₩10,000/})).toBeOnTheScreen();
+  });
+
   it('passes the export to the share sheet', async () => {
     await app.press('Export settlement');
     await app.findByText(/^Created/);

@@ -72,9 +72,11 @@ export function useFuelSettlementScreen(): FuelSettlementScreenModel {
     rateKrwPerKm: getFuelRateKrwPerKm(company, month),
     settlement: query.data,
     rowsQuery: {...query, data: query.data && toRows(query.data, members)},
-    fileExport: useFileExport(callApi =>
-      callApi('exportFuelSettlement', {month}),
-    ),
+    fileExport: useFileExport(callApi => {
+      // The file includes trips that have synced since the screen loaded, so the screen must too.
+      query.retry();
+      return callApi('exportFuelSettlement', {month});
+    }),
     openTrips: driverId => openScreen('TripLog', {month, driverId}),
     openFuelRates: hasRole(member, 'admin')
       ? () => openScreen('MonthFuelRate', {month})
