@@ -10,7 +10,7 @@ import {
   type UseControllerReturn,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {EnteredReadings, TripFormInput} from '../../model/tripForm';
 
 type ReadingName = keyof EnteredReadings;
@@ -30,6 +30,8 @@ function ReadingInput({
   fieldState,
   ...inputProps
 }: ReadingInputProps): React.JSX.Element {
+  // With large text, a six-digit reading leaves no room for the unit.
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <Field label={label} className="flex-1">
       <Input
@@ -39,7 +41,7 @@ function ReadingInput({
         value={field.value}
         isInvalid={fieldState.invalid}
         inputMode="decimal"
-        unit="km"
+        unit={hasLargeText ? undefined : 'km'}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
       />
