@@ -122,11 +122,18 @@ describe("a member's form", () => {
     ).toEqual({label: '성수 창고', lat: 37.5446, lng: 127.0559});
   });
 
-  it('deactivates and reactivates', async () => {
+  it('deactivates after a confirmation', async () => {
     await app.press('Deactivate');
     await app.findByText('Deactivate 김도윤?');
+
     await app.press('Deactivate');
-    await app.findByText('Deactivated 김도윤');
+
+    expect(await app.findByText('Deactivated 김도윤')).toBeOnTheScreen();
+  });
+
+  it('reactivates a deactivated member', async () => {
+    const {callApi} = await createTestClient(admin);
+    await callApi('deactivateMember', {memberId: driver.id});
 
     await app.press('Reactivate');
 

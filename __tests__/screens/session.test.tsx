@@ -60,13 +60,21 @@ it('reports a new role only once the ID token has it', async () => {
   expect(claims.role).toBe('manager');
 });
 
-it('follows a deactivation and a reactivation', async () => {
+it('follows a deactivation', async () => {
   const runtime = await startActiveSession();
 
+  await callAsAdmin('deactivateMember', {memberId: driver.id});
+
+  await waitForSession(runtime, {status: 'deactivated'});
+});
+
+it('follows a reactivation', async () => {
+  const runtime = await startActiveSession();
   await callAsAdmin('deactivateMember', {memberId: driver.id});
   await waitForSession(runtime, {status: 'deactivated'});
 
   await callAsAdmin('reactivateMember', {memberId: driver.id});
+
   await waitForSession(runtime, {status: 'active'});
 });
 

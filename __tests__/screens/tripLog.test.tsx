@@ -101,7 +101,7 @@ it('adds a trip for the driver that the log is filtered by', async () => {
   ).toBeOnTheScreen();
 });
 
-it('selects the driver of a link only once the members have loaded', async () => {
+it('selects the driver of a link when the vehicles load before the members', async () => {
   const app = await launchApp({user: admin});
   await app.openSection('Vehicles');
   await app.findByText('10,000.0 km');
