@@ -3,7 +3,7 @@ import {sumKm, toKm, toTenths} from '../geo/tenths';
 import type {Trip} from '../model/trip';
 import {summarizeTrips} from '../trips/summarizeTrips';
 
-export type SettlementTrip = Pick<
+type SettlementTrip = Pick<
   Trip,
   | 'driverId'
   | 'driverName'

@@ -7,7 +7,7 @@ const MIN_SECRET_LENGTH = 32;
 export const coordinateSecret = defineSecret('COORDINATE_SECRET');
 
 /** `track` and `gridCell` keys are per company; a `live` key is per driver. */
-export type KeyPurpose = 'track' | 'gridCell' | 'live';
+type KeyPurpose = 'track' | 'gridCell' | 'live';
 
 export function deriveKey(purpose: KeyPurpose, ownerId: string): Uint8Array {
   const secret = coordinateSecret.value();

@@ -8,7 +8,7 @@ type ParamsArgument<TName extends ScreenName> =
     ? [params?: ScreenParams[TName]]
     : [params: ScreenParams[TName]];
 
-export type OpenScreen = <TName extends ScreenName>(
+type OpenScreen = <TName extends ScreenName>(
   name: TName,
   ...args: ParamsArgument<TName>
 ) => void;
