@@ -141,9 +141,13 @@ export function mapColumnTitles(
       )
       .find(indexes => indexes.length > 0);
     if (candidates) {
-      mapping[field] =
+      const fieldIndex =
         candidates.find(index => index >= recipientIndex) ?? candidates[0];
-      freeIndexes = freeIndexes.filter(index => index !== mapping[field]);
+      mapping[field] = fieldIndex;
+      // An earlier column with the same title is the sender's, so no field may take it.
+      freeIndexes = freeIndexes.filter(
+        index => index > fieldIndex || titles[index] !== titles[fieldIndex],
+      );
     }
   }
   return mapping;

@@ -94,6 +94,15 @@ it("takes the recipient's columns when the sender's have the same titles", () =>
   expect(parseCells(rows).orders).toMatchObject([FLORIST]);
 });
 
+it("does not take the sender's phone number for a recipient without one", () => {
+  const rows = [
+    ['보내는 분', '전화번호', '받는 분', '전화번호', '주소'],
+    ['길상사', PHONE, '푸른꽃집', '', ADDRESS],
+  ];
+
+  expect(parseCells(rows).orders).toMatchObject([{phoneNumber: null}]);
+});
+
 it('reads a header of two rows with merged cells', () => {
   const rows = [
     ['받는 분', '', '주소', '배송시간', ''],
