@@ -44,6 +44,10 @@ export function isAwaitingLocation(order: Order): boolean {
   return UNLOCATED_STATUSES.includes(order.status);
 }
 
+export function hasResult({status}: Order): boolean {
+  return status === 'delivered' || status === 'failed';
+}
+
 export function getOrderPosition({lat, lng}: Order): Position | null {
   return lat === null || lng === null ? null : {lat, lng};
 }

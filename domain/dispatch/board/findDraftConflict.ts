@@ -4,6 +4,7 @@ import type {RouteWithStops} from '../../deliveries/routeWithStops';
 import type {Member} from '../../model/member';
 import type {Order} from '../../model/order';
 import type {RouteStop} from '../../model/route';
+import {hasResult} from '../../orders/orderChanges';
 import {getStopDetails, isLocated} from './routeStops';
 
 function findOrderConflict(
@@ -18,10 +19,9 @@ function findOrderConflict(
       {label},
     );
   }
-  const isCompleted = order.status === 'delivered' || order.status === 'failed';
   const isUnchanged =
     isLocated(order) && isEqual(getStopDetails(order), getStopDetails(stop));
-  if (isCompleted || isUnchanged) {
+  if (hasResult(order) || isUnchanged) {
     return null;
   }
   return new ApiError(

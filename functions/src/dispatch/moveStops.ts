@@ -15,6 +15,7 @@ import type {DispatchDay} from '@domain/model/dispatchDay';
 import type {Member} from '@domain/model/member';
 import type {Order} from '@domain/model/order';
 import type {RouteStop} from '@domain/model/route';
+import {hasResult} from '@domain/orders/orderChanges';
 import {compact, difference, union} from 'es-toolkit';
 import type {Handler} from '../callable/handler';
 import {getCollection, readDocuments} from '../database/database';
@@ -46,8 +47,10 @@ function assertMovable(
   day: DispatchDay,
   toDriverId: string | null,
 ): void {
-  const isCompleted = order.status === 'delivered' || order.status === 'failed';
-  if (isCompleted || (toDriverId !== null && !isDispatchable(order, day))) {
+  if (
+    hasResult(order) ||
+    (toDriverId !== null && !isDispatchable(order, day))
+  ) {
     throw new ApiError(
       'stopNotMovable',
       `orders/${order.id} must be ready or assigned on ${day.serviceDate}`,
