@@ -26,7 +26,7 @@ interface FakeFilePicker extends FilePickerAdapter {
   queuedFiles: PickedFile[];
 }
 
-export interface FakePlatformAdapters extends PlatformAdapters {
+interface FakePlatformAdapters extends PlatformAdapters {
   storage: FakeStorage;
   connectivity: FakeConnectivity;
   sharing: FakeSharing;

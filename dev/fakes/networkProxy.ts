@@ -11,7 +11,7 @@ import type {ClientPorts} from '../emulators/createEmulatorClient';
 import {LOOPBACK_HOST} from '../emulators/ports';
 
 /** The network between one simulated device and the emulators. Blocking it resets every connection. */
-export interface NetworkProxy {
+interface NetworkProxy {
   ports: ClientPorts;
   setIsBlocked(isBlocked: boolean): void;
   /** A new connection to one of `services` then stays open without a response. */

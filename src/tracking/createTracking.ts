@@ -25,9 +25,9 @@ import {
   createLocationSharing,
   type LocationSharing,
 } from './sharing/locationSharing';
-import {watchRouteNotifications} from './sharing/watchRouteNotifications';
 import {runBackgroundTracking} from './statusBar/runBackgroundTracking';
 import {showTripAlerts} from './statusBar/showTripAlerts';
+import {watchRouteNotifications} from './statusBar/watchRouteNotifications';
 
 export interface TrackingServices {
   permissions: PermissionService;

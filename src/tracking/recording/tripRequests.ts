@@ -7,7 +7,7 @@ import {chunk} from 'es-toolkit';
 import type {EndedTrip, TripIdentity} from './recordingState';
 import type {TripDraft} from './tripDraft';
 
-/** A chunk costs two Firestore writes. This keeps an 8-hour day, with its 2,880 positions, under 4,000. */
+/** An 8-hour day then writes 240 chunks beside its 2,880 live positions, of a budget of 4,000 writes. */
 const CHUNK_DURATION_MS = 2 * MS_PER_MINUTE;
 
 /** Offline, a chunk fills up first, so that days without a connection sync in a few requests. */

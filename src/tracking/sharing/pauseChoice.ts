@@ -10,7 +10,7 @@ interface PauseChoiceState {
 }
 
 /** Pausing applies at once and survives a restart, also without a connection. */
-export interface PauseChoice {
+interface PauseChoice {
   store: StoreApi<PauseChoiceState>;
   setIsPaused(isPaused: boolean): Promise<void>;
   dispose(): void;

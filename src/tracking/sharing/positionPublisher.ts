@@ -5,7 +5,7 @@ import type {LivePositionDocument} from './livePositionDocument';
 
 const WRITE_INTERVAL_MS = 10 * MS_PER_SECOND;
 
-export interface PositionPublisher {
+interface PositionPublisher {
   /** Writes the current position, unless a write is in flight or began within WRITE_INTERVAL_MS. */
   publishIfDue(): void;
   /** Makes the next write due at once. */

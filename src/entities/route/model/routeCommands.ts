@@ -3,7 +3,7 @@ import type {Services} from '@/shared/services/createServices';
 import type {StopReport} from '@domain/deliveries/stopResult';
 import type {Route, RouteStop} from '@domain/model/route';
 
-export function getOrderingKey(stop: RouteStop): string {
+export function getStopOrderingKey(stop: RouteStop): string {
   return `order/${stop.orderId}`;
 }
 
@@ -22,7 +22,7 @@ export function reportStopResult(
       failReason,
       stopPosition: {lat, lng},
     },
-    orderingKey: getOrderingKey(stop),
+    orderingKey: getStopOrderingKey(stop),
     label: stop.label,
   });
 }
@@ -37,7 +37,7 @@ export async function undoStopResult(
 ): Promise<void> {
   const {queuedOperations} = services.outbox.store.getState();
   const queuedResults = queuedOperations.filter(
-    operation => operation.orderingKey === getOrderingKey(stop),
+    operation => operation.orderingKey === getStopOrderingKey(stop),
   );
   await reportStopResult(services, stop, {status: 'pending', failReason: null});
   // Without its result, a queued finishDay would return the stop to the dispatcher.

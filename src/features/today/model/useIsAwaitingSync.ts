@@ -1,4 +1,4 @@
-import {getOrderingKey} from '@/entities/route/model/routeCommands';
+import {getStopOrderingKey} from '@/entities/route/model/routeCommands';
 import {useServices} from '@/shared/services/ServicesContext';
 import type {RouteStop} from '@domain/model/route';
 import {useStore} from 'zustand';
@@ -10,7 +10,7 @@ export function useIsAwaitingSync(stop: RouteStop): boolean {
     ({isDelayed, queuedOperations}) =>
       isDelayed &&
       queuedOperations.some(
-        operation => operation.orderingKey === getOrderingKey(stop),
+        operation => operation.orderingKey === getStopOrderingKey(stop),
       ),
   );
 }
