@@ -36,14 +36,6 @@ it('shows the distance and elapsed time while recording', async () => {
   expect(await app.findByText(/^1\.2 km · 0[23]:\d\d$/)).toBeOnTheScreen();
 });
 
-it('disables Stop at first, so that a double tap on Start does not end the trip', async () => {
-  await launchAs(driver);
-
-  await app.press('Start trip');
-
-  await app.findByRole('button', {name: 'Stop trip', disabled: true});
-});
-
 it('records in the vehicle that the driver picks', async () => {
   await saveDocuments('vehicles', [
     buildVehicle({companyId: company.id, plate: '34나7812'}),

@@ -9,30 +9,29 @@ import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
 import type {StopReport} from '@domain/deliveries/stopResult';
 import type {RouteStop} from '@domain/model/route';
 import {useEffect, useState} from 'react';
-import {useDoubleTapGuard} from './useDoubleTapGuard';
 import {useNavigationApp, type NavigationAppModel} from './useNavigationApp';
 
 const UNDO_OFFER_DURATION_MS = 10_000;
 
 interface OpenSheet {
   name: 'details' | 'failure';
-  stopId: string;
+  /** As it was when the sheet opened. */
+  stop: RouteStop;
 }
 
 /** What a driver can do with a stop, from its card or its sheet. */
 export interface StopCommands {
-  showDetails(stop: Pick<RouteStop, 'id'>): void;
+  showDetails(stop: RouteStop): void;
   startNavigation(stop: RouteStop): void;
   markDelivered(stop: RouteStop): void;
   askFailReason(stop: RouteStop): void;
   undoResult(stop: RouteStop): void;
-  canMarkDelivered: boolean;
 }
 
 export interface RouteViewModel {
   commands: StopCommands;
   navigationApp: NavigationAppModel;
-  /** A sheet closes if its stop leaves the route. */
+  /** A sheet closes if its stop changes status or leaves the route. */
   sheet: {name: OpenSheet['name']; stop: RouteStop} | undefined;
   closeSheet(): void;
   markFailed(stop: RouteStop, failReason: string): Promise<void>;
@@ -48,8 +47,10 @@ export function useRouteView(
   const navigationApp = useNavigationApp(route);
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const [lastReport, setLastReport] = useState<{stopId: string}>();
-  const sheetStop = route.stops.find(({id}) => id === openSheet?.stopId);
-  const isNextStopNew = useDoubleTapGuard(route.stops.find(isPending)?.id);
+  const sheetStop = route.stops.find(
+    ({id, status}) =>
+      id === openSheet?.stop.id && status === openSheet.stop.status,
+  );
 
   useEffect(() => {
     const timer = setTimeout(
@@ -82,15 +83,14 @@ export function useRouteView(
 
   return {
     commands: {
-      showDetails: ({id}) => setOpenSheet({name: 'details', stopId: id}),
+      showDetails: stop => setOpenSheet({name: 'details', stop}),
       startNavigation(stop) {
         closeSheet();
         navigationApp.startNavigation(stop);
       },
-      markDelivered: stop => void delivery.run(stop),
-      askFailReason: ({id}) => setOpenSheet({name: 'failure', stopId: id}),
+      markDelivered: delivery.run,
+      askFailReason: stop => setOpenSheet({name: 'failure', stop}),
       undoResult: undo.run,
-      canMarkDelivered: !delivery.isRunning && !isNextStopNew,
     },
     navigationApp,
     sheet: openSheet && sheetStop && {name: openSheet.name, stop: sheetStop},

@@ -11,16 +11,11 @@ import {View} from 'react-native';
 import {formatDuration} from './formatDuration';
 import {useElapsedMs} from './useElapsedMs';
 
-interface RecordingControlsProps {
-  recording: Recording;
-  /** Stop has just replaced Start. */
-  isSwitching: boolean;
-}
-
 export function RecordingControls({
   recording,
-  isSwitching,
-}: RecordingControlsProps): React.JSX.Element {
+}: {
+  recording: Recording;
+}): React.JSX.Element {
   const {t} = useTranslation();
   const {plate, hasSignal, distanceKm, startedAt} = recording;
   const stop = useAsyncAction(useTracking().controls.requestStop);
@@ -55,7 +50,7 @@ export function RecordingControls({
         variant="danger"
         size="large"
         className="min-w-[44%]"
-        isLoading={stop.isRunning || isSwitching}
+        isLoading={stop.isRunning}
         onPress={stop.run}
       />
     </View>

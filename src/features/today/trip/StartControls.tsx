@@ -11,14 +11,7 @@ import {Pressable, View} from 'react-native';
 import {useStartControls} from './useStartControls';
 import {VehiclePickerSheet} from './VehiclePickerSheet';
 
-interface StartControlsProps {
-  /** Start has just replaced Stop. */
-  isSwitching: boolean;
-}
-
-export function StartControls({
-  isSwitching,
-}: StartControlsProps): React.JSX.Element {
+export function StartControls(): React.JSX.Element {
   const {t} = useTranslation();
   const {
     vehicle,
@@ -51,7 +44,10 @@ export function StartControls({
             {t('tracking.vehicle.label')}
           </Text>
           <View className="flex-row items-center gap-1">
-            <Text className="shrink text-xl font-bold">
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="shrink text-xl font-bold">
               {vehicle?.plate ?? t('common.select')}
             </Text>
             <Icon icon={ChevronDown} size={20} color="foregroundMuted" />
@@ -63,7 +59,7 @@ export function StartControls({
           size="large"
           className="min-w-[44%]"
           isDisabled={tripOfOtherPhone !== null}
-          isLoading={start.isRunning || isSwitching}
+          isLoading={start.isRunning}
           onPress={start.run}
         />
       </View>

@@ -8,6 +8,7 @@ import {useLatestFix} from '@/tracking/useTrackingState';
 import {isPending} from '@domain/deliveries/progress';
 import type {RouteWithStops} from '@domain/deliveries/routeWithStops';
 import type {Position} from '@domain/geo/position';
+import type {RouteStop} from '@domain/model/route';
 import {clamp} from 'es-toolkit';
 import {useMemo, type PropsWithChildren} from 'react';
 import {useWindowDimensions, View} from 'react-native';
@@ -22,7 +23,7 @@ const MAX_MAP_HEIGHT = 260;
 interface RouteMapProps extends PropsWithChildren {
   route: RouteWithStops;
   fullScreen: Disclosure;
-  onStopPress(stopId: string): void;
+  onStopPress(stop: RouteStop): void;
 }
 
 function buildOwnMarker({lat, lng}: Position): MapMarker {
@@ -58,6 +59,13 @@ export function RouteMap({
   );
   const height = useMapHeight();
 
+  function handleStopPress([stopId]: string[]): void {
+    const stop = route.stops.find(({id}) => id === stopId);
+    if (stop) {
+      onStopPress(stop);
+    }
+  }
+
   return (
     <View style={fullScreen.isOpen ? {flex: 1} : {height}}>
       <MapView
@@ -69,7 +77,7 @@ export function RouteMap({
         }
         fullScreen={fullScreen}
         className="flex-1"
-        onStopPress={([stopId]) => onStopPress(stopId)}
+        onStopPress={handleStopPress}
       />
       {children}
     </View>

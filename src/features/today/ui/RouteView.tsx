@@ -24,7 +24,7 @@ export function RouteView({routes}: RouteViewProps): React.JSX.Element {
       <RouteMap
         route={route}
         fullScreen={fullScreenMap}
-        onStopPress={id => commands.showDetails({id})}>
+        onStopPress={commands.showDetails}>
         {undoableStop && (
           <UndoBar stop={undoableStop} onUndo={commands.undoResult} />
         )}

@@ -47,7 +47,6 @@ export function StopActions({
         title={t('today.stop.delivered')}
         icon={Check}
         className="grow-[2] gap-1.5 px-1.5"
-        isDisabled={!commands.canMarkDelivered}
         onPress={() => commands.markDelivered(stop)}
       />
     </View>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDriverDay} from '../model/useDriverDay';
 import {TripBar} from '../trip/TripBar';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {NoRoute} from './NoRoute';
 import {RouteView} from './RouteView';
 import {SharingBadge} from './SharingBadge';
@@ -26,6 +27,7 @@ export function TodayScreen(): React.JSX.Element {
         </QueryView>
       </View>
       <TripBar />
+      <DoubleTapGuard />
     </Screen>
   );
 }
