@@ -56,10 +56,10 @@ function parseRows(
       errors.push(createRowError(row.rowNumber, 'extraCells', row.cells));
       continue;
     }
-    const values = readRowValues(cells, mapping);
-    if (isWithoutOwnOrder(values, items.at(-1))) {
+    if (isWithoutOwnOrder(readRowValues(cells, mapping), items.at(-1))) {
       continue;
     }
+    const values = readRowValues(row.displayedCells ?? cells, mapping);
     const result = parseOrderRow(row.rowNumber, values);
     if (typeof result === 'string') {
       errors.push(createRowError(row.rowNumber, result, Object.values(values)));

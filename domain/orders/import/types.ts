@@ -28,6 +28,8 @@ export interface TableRow {
   /** Counts from 1 and includes empty rows, as a spreadsheet shows it. */
   rowNumber: number;
   cells: string[];
+  /** `cells` with the text of each merged cell that starts in a row above. */
+  displayedCells?: string[];
 }
 
 export interface Table {

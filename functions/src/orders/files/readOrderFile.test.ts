@@ -63,6 +63,35 @@ it('reads time cells with and without a time format', async () => {
   ]);
 });
 
+it('applies a merged cell to each order that it spans', async () => {
+  const rows = [[...HEADER, '배송시간'], [...ROW, '12시까지'], ROW, ROW];
+  const bytes = await buildOrderWorkbook({안내: [], 주문: rows}, workbook => {
+    workbook.worksheets[1].mergeCells('C2:C3');
+  });
+
+  const {orders} = await parseFile('orders.xlsx', bytes);
+
+  expect(orders.map(order => order.windowEnd)).toEqual([
+    '12:00',
+    '12:00',
+    null,
+  ]);
+});
+
+it('reads the items below a merged recipient as one order', async () => {
+  const rows = [
+    [...HEADER, '상품'],
+    [...ROW, '쌀'],
+    ['', '', '콩'],
+  ];
+  const bytes = await buildOrderWorkbook({주문: rows}, workbook => {
+    workbook.worksheets[0].mergeCells('A2:A3');
+    workbook.worksheets[0].mergeCells('B2:B3');
+  });
+
+  expect((await parseFile('orders.xlsx', bytes)).orders).toMatchObject([ORDER]);
+});
+
 it('numbers rows as the sheet does', async () => {
   const bytes = await buildOrderWorkbook({
     주문: [[], ['1월 주문'], [], HEADER, ROW],

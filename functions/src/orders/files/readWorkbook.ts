@@ -1,17 +1,14 @@
 import {ApiError} from '@domain/api/errors';
+import {applyMergedRanges} from '@domain/orders/import/mergedCells';
 import {cleanCell, hasContent} from '@domain/orders/import/tableRows';
-import type {Sheet} from '@domain/orders/import/types';
+import type {Sheet, TableRow} from '@domain/orders/import/types';
 import {MS_PER_MINUTE} from '@domain/time/units';
-import {strFromU8, unzipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import {assertWorkbookLimits} from './assertWorkbookLimits';
+import {readSheetLayouts} from './readSheetLayouts';
 
 /** A cell that has only a time falls on the workbook's epoch, which is in 1899 or 1904. */
 const LATEST_EPOCH_YEAR = 1904;
-
-const WORKBOOK_PATH = 'xl/workbook.xml';
-const SHEET_TAG = /<(?:\w+:)?sheet\s[^<]*/g;
-const HIDDEN_STATE = / state="(hidden|veryHidden)"/;
 
 /** The library returns the cell's wall clock as UTC, up to 1 ms early. */
 function formatDateCell(cell: Date): string {
@@ -35,29 +32,27 @@ function formatCell(cell: unknown): string {
   return cell instanceof Date ? formatDateCell(cell) : cleanCell(String(cell));
 }
 
-/** Returns whether each sheet is visible, which the library does not report. */
-function readSheetVisibility(bytes: Uint8Array): boolean[] {
-  const files = unzipSync(bytes, {filter: ({name}) => name === WORKBOOK_PATH});
-  const tags = strFromU8(files[WORKBOOK_PATH]).match(SHEET_TAG) ?? [];
-  return tags.map(tag => !HIDDEN_STATE.test(tag));
+function toTableRows(data: readonly unknown[][]): TableRow[] {
+  return data
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.map(formatCell),
+    }))
+    .filter(row => hasContent(row.cells));
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     assertWorkbookLimits(bytes);
     const sheets = await readExcelFile(bytes);
-    const visibility = readSheetVisibility(bytes);
-    const visibleSheets = sheets.filter((_sheet, index) => visibility[index]);
-    return visibleSheets.map(({sheet, data}) => ({
-      name: sheet,
-      format: 'cells',
-      rows: data
-        .map((cells, index) => ({
-          rowNumber: index + 1,
-          cells: cells.map(formatCell),
-        }))
-        .filter(row => hasContent(row.cells)),
-    }));
+    const layouts = readSheetLayouts(bytes);
+    return sheets
+      .map(({sheet, data}, index): Sheet => ({
+        name: sheet,
+        format: 'cells',
+        rows: applyMergedRanges(toTableRows(data), layouts[index].mergedRanges),
+      }))
+      .filter((_sheet, index) => layouts[index].isVisible);
   } catch (error) {
     throw error instanceof ApiError
       ? error
