@@ -29,6 +29,17 @@ describe('Export', () => {
     ).toBeOnTheScreen();
   });
 
+  it('announces a gap that is in the file but synced after the preview', async () => {
+    await saveTrips({startedAt: Date.now()});
+    const app = await openExport(admin);
+    await app.findByText('100.0%');
+    await saveTrips({startedAt: Date.now(), odometerGapKm: 12.5});
+
+    await app.press('Export to Excel');
+
+    expect(await app.findByText(/^12.5 km between/)).toBeOnTheScreen();
+  });
+
   it('announces an overlap', async () => {
     await saveTrips({startedAt: Date.now(), odometerGapKm: -2});
 

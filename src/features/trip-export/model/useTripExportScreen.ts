@@ -50,6 +50,7 @@ export function useTripExportScreen(): TripExportScreenModel {
     lastMonth: period.lastMonth,
     vehicleId,
   };
+  const previewQuery = useTripReport('previewTripLog', request);
 
   return {
     period,
@@ -58,9 +59,13 @@ export function useTripExportScreen(): TripExportScreenModel {
     vehicleId,
     setVehicleId,
     vehicleOptions: useVehicleOptions(),
-    previewQuery: useTripReport('previewTripLog', request),
+    previewQuery,
     isPartial: !hasRole(member, 'manager'),
-    fileExport: useFileExport(callApi => callApi('exportTripLog', request)),
+    fileExport: useFileExport(callApi => {
+      // The file includes trips that have synced since the preview loaded.
+      previewQuery.retry();
+      return callApi('exportTripLog', request);
+    }),
     openTripLog: issueMonth =>
       openScreen('TripLog', {
         month: issueMonth,
