@@ -1,5 +1,5 @@
 import {saveReadyOrders} from '@dev/fixtures/saveReadyOrders';
-import {hasSelfCrossing} from '@domain/dispatch/crossing';
+import {hasSelfCrossing} from '@tests/support/hasSelfCrossing';
 import {waitFor} from '@testing-library/react-native';
 import {launchApp} from '@tests/support/launchApp';
 import {getMapScene} from '@tests/support/map';

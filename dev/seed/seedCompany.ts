@@ -40,7 +40,7 @@ const VEHICLES: Partial<Vehicle>[] = [
   },
 ];
 
-export interface SeededCompany {
+interface SeededCompany {
   company: Company;
   admin: Member;
   drivers: Member[];

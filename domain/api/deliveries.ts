@@ -24,7 +24,7 @@ export const failureSchema = object({
 /** An operation on the caller's own route of `serviceDate`. */
 const routeOperationSchema = operationSchema.shape({serviceDate: dateField});
 
-export interface LivePositionKeys {
+interface LivePositionKeys {
   /** Base64. A requested id that is not a member of the company is omitted. */
   keysByDriverId: Record<string, string>;
   /** The server's time, against which the age of a position is measured. */

@@ -13,7 +13,7 @@ export type ErrorCode =
   CommonErrorCode | Callables[CallableName]['errorCodes'][number];
 
 /** Values that the translated message interpolates, such as a limit. */
-export type ErrorParams = Record<string, string | number>;
+type ErrorParams = Record<string, string | number>;
 
 export interface ApiErrorDetails {
   errorCode: ErrorCode;

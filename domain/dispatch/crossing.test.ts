@@ -1,6 +1,6 @@
 import {PLAN_ORIGIN} from '@dev/fixtures/routePlanning';
 import {offsetPosition} from '../geo/position';
-import {hasSelfCrossing} from './crossing';
+import {hasSelfCrossing} from '@tests/support/hasSelfCrossing';
 
 function buildSquare(sideM) {
   return {

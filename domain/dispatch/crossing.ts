@@ -65,16 +65,3 @@ function separatesPoints(
     Math.abs(secondArea) > COLLINEARITY_TOLERANCE
   );
 }
-
-/** `path` is a route's start position followed by its stops. */
-export function hasSelfCrossing(path: readonly Position[]): boolean {
-  const points = path.map(position => projectToPlane(position, path[0]));
-  const legs = points.slice(1).map((to, index) => ({from: points[index], to}));
-  return legs.some((first, index) =>
-    legs
-      .slice(index + 2)
-      .some(second =>
-        areLegsCrossing(first.from, first.to, second.from, second.to),
-      ),
-  );
-}

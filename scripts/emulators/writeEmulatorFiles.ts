@@ -9,7 +9,7 @@ const DEV_COORDINATE_SECRET = 'emulator-only-coordinate-secret-0000';
 const INSTANCE_HEAP_OPTIONS =
   '--max-old-space-size=448 --max-semi-space-size=8';
 
-export interface EmulatorPaths {
+interface EmulatorPaths {
   runDirectory: string;
   functionsDirectory: string;
   cliConfigDirectory: string;

@@ -8,7 +8,7 @@ import * as fc from 'fast-check';
 import {offsetPosition} from '../../geo/position';
 import {toKstTime} from '../../time/kst';
 import {MS_PER_MINUTE} from '../../time/units';
-import {hasSelfCrossing} from '../crossing';
+import {hasSelfCrossing} from '@tests/support/hasSelfCrossing';
 import {getLocationKey} from '../learning/locationKey';
 import {computeSchedule} from '../schedule';
 import {planRoutes} from './planRoutes';

@@ -80,7 +80,7 @@ interface DocumentWriter {
   ): unknown;
 }
 
-export type DocumentChanges<TDocument> = {
+type DocumentChanges<TDocument> = {
   [TField in keyof TDocument]?: TDocument[TField] | FieldValue;
 };
 

@@ -6,7 +6,7 @@ import {
 import {range, sumBy} from 'es-toolkit';
 import {computePathLengthKm} from '../../../geo/position';
 import {MS_PER_MINUTE} from '../../../time/units';
-import {hasSelfCrossing} from '../../crossing';
+import {hasSelfCrossing} from '@tests/support/hasSelfCrossing';
 import {computeSchedule} from '../../schedule';
 import {buildProblem} from '../problem/problem';
 import {constructSolution} from './constructSolution';

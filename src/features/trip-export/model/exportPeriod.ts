@@ -2,7 +2,7 @@ import {MAX_EXPORT_MONTH_COUNT} from '@domain/api/reports';
 import {addMonths, getYear, type KstMonth} from '@domain/time/kst';
 
 export const PERIOD_MODES = ['month', 'range'] as const;
-export type PeriodMode = (typeof PERIOD_MODES)[number];
+type PeriodMode = (typeof PERIOD_MODES)[number];
 
 export interface ExportPeriod {
   mode: PeriodMode;
