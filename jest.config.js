@@ -45,6 +45,15 @@ const commonOptions = {
   ),
 };
 
+const nodeOptions = {
+  ...commonOptions,
+  // A global lookup is slow in Jest's sandbox, and the optimiser makes millions.
+  sandboxInjectedGlobals: ['Math'],
+  setupFilesAfterEnv: ['./__tests__/support/cleanup.ts'],
+  transform: {'\\.(ts|m?js)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
+};
+
 /** `.test.ts` files run in plain Node; `.test.tsx` files and the native adapters run as React Native. */
 module.exports = {
   testTimeout: 120_000,
@@ -56,16 +65,15 @@ module.exports = {
   forceExit: true,
   projects: [
     {
-      ...commonOptions,
+      ...nodeOptions,
       displayName: 'node',
-      // A global lookup is slow in Jest's sandbox, and the optimiser makes millions.
-      sandboxInjectedGlobals: ['Math'],
       testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: [NATIVE_ADAPTER_DIRECTORY],
-      setupFilesAfterEnv: ['./__tests__/support/cleanup.ts'],
-      transform: {'\\.(ts|m?js)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
-      transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
+      testPathIgnorePatterns: [
+        NATIVE_ADAPTER_DIRECTORY,
+        '\\.load\\.test\\.ts$',
+      ],
     },
+    {...nodeOptions, displayName: 'load', testMatch: ['**/*.load.test.ts']},
     {
       ...commonOptions,
       displayName: 'app',

@@ -13,7 +13,9 @@ runScript(async () => {
 
   const ports = readTestPorts();
   await startEmulators(ports);
-  await runJest();
+  await runJest(['node', 'app']);
+  // A load test saturates the emulators, so a test beside it would time out.
+  await runJest(['load']);
 
   await serveWebBuild(ports);
   await runCommand('playwright', ['test', '--project=e2e']);

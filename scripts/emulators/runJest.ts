@@ -17,13 +17,18 @@ async function readFailedFiles(): Promise<string[]> {
 }
 
 /**
- * Runs all test files in parallel, then each failed file once more on its own: the Firestore emulator
- * can fail any write with CANCELLED at the moment when another file's listener disconnects.
+ * Runs the files of `projectNames` in parallel, then each failed file once more on its own: the
+ * Firestore emulator can fail any write with CANCELLED while another client's listener disconnects.
  */
-export async function runJest(): Promise<void> {
+export async function runJest(projectNames: readonly string[]): Promise<void> {
   await rm(RESULTS_FILE, {force: true});
   try {
-    await runCommand('jest', ['--json', `--outputFile=${RESULTS_FILE}`]);
+    await runCommand('jest', [
+      '--json',
+      `--outputFile=${RESULTS_FILE}`,
+      '--selectProjects',
+      ...projectNames,
+    ]);
   } catch (error) {
     const failedFiles = await readFailedFiles();
     if (failedFiles.length === 0) {
